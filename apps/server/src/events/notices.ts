@@ -1,0 +1,88 @@
+import {
+  LIMITS,
+  maskContacts,
+  type NoticePage,
+  type NoticesRead,
+  type PageQuery,
+} from '@cotiza/domain';
+import { and, eq, inArray, lte, not } from 'drizzle-orm';
+import { cutPage, mapPage, newestFirst } from '../db/paging';
+import { alertsOf, findProvider, updateProvider } from '../providers/providers';
+import { quotes } from '../quotes/tables';
+import { readFeed } from '../requests/feed';
+import { requests } from '../requests/tables';
+import type { Services, Tx } from '../services';
+import { events } from './tables';
+
+const unreadBy = (providerId: string) =>
+  and(eq(events.notifyId, providerId), not(events.read));
+
+async function countNewRequests(services: Services, providerId: string) {
+  const provider = await findProvider(services.db, providerId);
+  const alerts = alertsOf(provider);
+  if (!alerts) return 0;
+  const { items } = await readFeed(services, {
+    ...alerts,
+    limit: LIMITS.pageSize,
+  });
+  return items.filter(
+    request => new Date(request.createdAt) > provider.noticesReadAt,
+  ).length;
+}
+
+export async function listNotices(
+  services: Services,
+  providerId: string,
+  query: PageQuery,
+): Promise<NoticePage> {
+  const { after, order, take } = newestFirst(events.seq, query);
+  const rows = await services.db
+    .select({ event: events, quoteId: quotes.id, title: requests.title })
+    .from(events)
+    .innerJoin(quotes, eq(quotes.id, events.quoteId))
+    .innerJoin(requests, eq(requests.id, events.requestId))
+    .where(and(eq(events.notifyId, providerId), after))
+    .orderBy(order)
+    .limit(take);
+  const page = mapPage(
+    cutPage(rows, query, row => row.event.seq),
+    ({ event, quoteId, title }) => ({
+      id: String(event.seq),
+      type: event.type,
+      requestId: event.requestId,
+      quoteId,
+      requestTitle: maskContacts(title),
+      read: event.read,
+      createdAt: event.createdAt.toISOString(),
+    }),
+  );
+  return {
+    ...page,
+    unreadCount: await services.db.$count(events, unreadBy(providerId)),
+    newRequestCount: await countNewRequests(services, providerId),
+  };
+}
+
+export async function markNoticesRead(
+  tx: Tx,
+  providerId: string,
+  { quoteId, upToId }: NoticesRead,
+) {
+  const chosen = and(
+    unreadBy(providerId),
+    quoteId ? eq(events.quoteId, quoteId) : undefined,
+    upToId ? lte(events.seq, Number(upToId)) : undefined,
+  );
+  if (!quoteId) await updateProvider(tx, providerId, { noticesReadAt: tx.now });
+  // In sequence order, as the customer's feed takes them, so that the two cannot deadlock.
+  const locked = tx.db
+    .select({ seq: events.seq })
+    .from(events)
+    .where(chosen)
+    .orderBy(events.seq)
+    .for('no key update');
+  await tx.db
+    .update(events)
+    .set({ read: true })
+    .where(inArray(events.seq, locked));
+}

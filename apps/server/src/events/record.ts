@@ -1,0 +1,45 @@
+import type { Actor, EventType } from '@cotiza/domain';
+import type { QuoteRow } from '../quotes/tables';
+import type { Tx } from '../services';
+import { events } from './tables';
+
+interface Happening {
+  event: EventType;
+  actor: Actor;
+  extraId?: string;
+}
+
+/** Logs what happened to a quote, its visit or an extra, and tells the provider's phones. */
+export async function recordQuoteEvent(
+  tx: Tx,
+  quote: QuoteRow,
+  { event, actor, extraId }: Happening,
+) {
+  const { id: quoteId, requestId, providerId, status } = quote;
+  const notable = actor !== 'provider';
+  await tx.db.insert(events).values({
+    type: event,
+    actor,
+    requestId,
+    quoteId,
+    extraId,
+    notifyId: notable ? providerId : null,
+    createdAt: tx.now,
+  });
+  tx.announce({
+    kind: 'quoteChanged',
+    providerId,
+    hint: { requestId, quoteId, status, event, notable },
+  });
+}
+
+export async function recordRequestEvent(
+  tx: Tx,
+  requestId: string,
+  type: EventType,
+  actor: Actor,
+) {
+  await tx.db
+    .insert(events)
+    .values({ type, actor, requestId, createdAt: tx.now });
+}

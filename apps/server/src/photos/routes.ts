@@ -1,0 +1,76 @@
+import type { FastifyRequest } from 'fastify';
+import * as z from 'zod';
+import type { Api } from '../http/api';
+import { identifyCaller, type Caller } from '../http/callers';
+import { invalidField, Refusal } from '../refusal';
+import { cleanPhoto, findPhoto, storePhoto } from './photos';
+import type { PhotoRow } from './tables';
+
+const upload = {
+  returns: z.object({ url: z.string() }),
+  creates: true,
+  upload: true,
+} as const;
+const jpegSchema = z
+  .any()
+  .meta({ type: 'string', contentMediaType: 'image/jpeg' });
+
+async function readUpload(request: FastifyRequest) {
+  const part = request.isMultipart() ? await request.file() : undefined;
+  if (part?.fieldname !== 'file') throw invalidField('file', 'required');
+  return cleanPhoto(await part.toBuffer());
+}
+
+function checkAccess(caller: Caller, photo: PhotoRow) {
+  if (caller.role === 'anyone') throw new Refusal('unauthorized');
+  const isParty =
+    caller.role === 'provider'
+      ? caller.providerId === photo.providerId
+      : photo.usedIn === 'visit';
+  if (!isParty && caller.role !== 'operations') throw new Refusal('not_found');
+}
+
+export function photoRoutes({ anyone, provider, customer, services }: Api) {
+  provider(
+    'POST /photos',
+    { summary: 'Upload a photo for findings or a report', ...upload },
+    async ({ providerId, request, change }) => {
+      const jpeg = await readUpload(request);
+      return change(
+        tx => storePhoto(tx, providerId, jpeg),
+        jpeg.toString('base64'),
+      );
+    },
+  );
+
+  customer(
+    'POST /customer/photos',
+    { summary: 'Upload a public photo for a request', ...upload },
+    async ({ request, change }) => {
+      const jpeg = await readUpload(request);
+      return change(tx => storePhoto(tx, null, jpeg), jpeg.toString('base64'));
+    },
+  );
+
+  anyone(
+    'GET /photos/:id',
+    {
+      summary: "A photo. A visit's or a report's needs a token or key",
+      returns: jpegSchema,
+    },
+    async ({ params, request, reply }) => {
+      const photo = await findPhoto(services.db, params.id);
+      if (photo.providerId)
+        checkAccess(await identifyCaller(services, request), photo);
+      reply
+        .type('image/jpeg')
+        .header(
+          'cache-control',
+          photo.providerId
+            ? 'private, no-store'
+            : 'public, max-age=31536000, immutable',
+        );
+      return photo.jpeg;
+    },
+  );
+}

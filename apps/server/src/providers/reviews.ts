@@ -1,0 +1,97 @@
+import {
+  CUSTOMER_BADGES,
+  POLICY,
+  type Confirmation,
+  type PageQuery,
+  type Review,
+} from '@cotiza/domain';
+import { and, arrayContains, countDistinct, eq } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { cutPage, mapPage, newestFirst } from '../db/paging';
+import { reviews, type QuoteRow, type ReviewRow } from '../quotes/tables';
+import { found } from '../refusal';
+import { digest } from '../secrets';
+import type { Tx } from '../services';
+import { lockProvider, updateProvider } from './providers';
+
+export const reviewView = ({
+  id,
+  quoteId,
+  providerId,
+  stars,
+  text,
+  badges,
+  createdAt,
+}: ReviewRow): Review => ({
+  id,
+  quoteId,
+  providerId,
+  stars,
+  text,
+  badges,
+  createdAt: createdAt.toISOString(),
+});
+
+async function badgesEarnedBy(db: Database, providerId: string) {
+  const earned: Review['badges'] = [];
+  for (const badge of CUSTOMER_BADGES) {
+    const given = and(
+      eq(reviews.providerId, providerId),
+      arrayContains(reviews.badges, [badge]),
+    );
+    const { voters } = found(
+      await db
+        .select({ voters: countDistinct(reviews.customerHash) })
+        .from(reviews)
+        .where(given),
+    );
+    if (voters >= POLICY.votesForBadge) earned.push(badge);
+  }
+  return earned;
+}
+
+export async function addReview(
+  tx: Tx,
+  quote: QuoteRow,
+  customerPhone: string | undefined,
+  { stars, text, badges }: Confirmation,
+) {
+  const provider = await lockProvider(tx, quote.providerId);
+  if (stars === undefined || provider.purgedAt) return;
+  const customerHash = digest(`${provider.id}:${customerPhone}`);
+  await tx.db.insert(reviews).values({
+    quoteId: quote.id,
+    providerId: provider.id,
+    customerHash,
+    stars,
+    text,
+    badges,
+    createdAt: tx.now,
+  });
+  await updateProvider(tx, provider.id, {
+    starsTotal: provider.starsTotal + stars,
+    ratingCount: provider.ratingCount + 1,
+    earnedBadges:
+      badges.length > 0
+        ? await badgesEarnedBy(tx.db, provider.id)
+        : provider.earnedBadges,
+  });
+}
+
+export async function listReviews(
+  db: Database,
+  providerId: string,
+  query: PageQuery,
+) {
+  const { after, order, take } = newestFirst(reviews.seq, query);
+  const rows = await db
+    .select()
+    .from(reviews)
+    .where(and(eq(reviews.providerId, providerId), after))
+    .orderBy(order)
+    .limit(take);
+  return mapPage(
+    cutPage(rows, query, row => row.seq),
+    reviewView,
+  );
+}

@@ -1,0 +1,102 @@
+import type { Server as HttpServer } from 'node:http';
+import {
+  matchesFilter,
+  type FeedFilter,
+  type SocketEvents,
+} from '@cotiza/domain';
+import { Server } from 'socket.io';
+import { findSession } from '../auth/sessions';
+import { alertsOf, findProvider } from '../providers/providers';
+import type { Services } from '../services';
+import type { Announcement } from './announcements';
+
+interface Listener {
+  providerId: string;
+  tokenHash: string;
+  alerts: FeedFilter | null;
+}
+
+type Sockets = Server<
+  Record<string, never>,
+  SocketEvents,
+  Record<string, never>,
+  Listener
+>;
+
+async function identify(
+  services: Services,
+  token: unknown,
+): Promise<Listener | null> {
+  const session =
+    typeof token === 'string' ? await findSession(services, token) : null;
+  return (
+    session && {
+      ...session,
+      alerts: alertsOf(await findProvider(services.db, session.providerId)),
+    }
+  );
+}
+
+function deliver(io: Sockets, announcement: Announcement) {
+  const listeners = io.of('/').sockets;
+  switch (announcement.kind) {
+    case 'requestPosted':
+      for (const socket of listeners.values()) {
+        if (
+          socket.data.alerts &&
+          matchesFilter(announcement.request, socket.data.alerts)
+        ) {
+          socket.emit('request:new', {
+            requestId: announcement.request.id,
+            status: 'open',
+          });
+        }
+      }
+      return;
+    case 'quoteChanged': {
+      const provider = io.to(announcement.providerId);
+      if (announcement.hint.event === 'quote_accepted')
+        provider.emit('quote:accepted', announcement.hint);
+      provider.emit('quote:status', announcement.hint);
+      return;
+    }
+    case 'walletChanged': {
+      const { providerId, transactionId, status } = announcement;
+      io.to(providerId).emit('wallet:updated', { transactionId, status });
+      return;
+    }
+    case 'alertsChanged':
+      for (const socket of listeners.values()) {
+        if (socket.data.providerId === announcement.providerId)
+          socket.data.alerts = announcement.alerts;
+      }
+      return;
+    case 'sessionEnded':
+      io.in(announcement.tokenHash).disconnectSockets(true);
+  }
+}
+
+export function serveSockets(http: HttpServer, services: Services) {
+  const io: Sockets = new Server(http, {
+    serveClient: false,
+    maxHttpBufferSize: 4096,
+  });
+  io.use((socket, next) => {
+    identify(services, socket.handshake.auth.token).then(
+      listener => {
+        if (!listener) return next(new Error('unauthorized'));
+        socket.data = listener;
+        next();
+      },
+      () => next(new Error('unavailable')),
+    );
+  });
+  io.on(
+    'connection',
+    socket => void socket.join([socket.data.providerId, socket.data.tokenHash]),
+  );
+  services.announcer.on('announcement', announcement =>
+    deliver(io, announcement),
+  );
+  return io;
+}

@@ -1,0 +1,101 @@
+import { randomUUID } from 'node:crypto';
+import {
+  dayOf,
+  hasPassed,
+  lastOpenDay,
+  nearestPlace,
+  publicPoint,
+  type NewRequest,
+  type RequestState,
+} from '@cotiza/domain';
+import { and, eq, lt, sql } from 'drizzle-orm';
+import type { Database } from '../db/database';
+import { recordRequestEvent } from '../events/record';
+import { eachDue } from '../jobs/eachDue';
+import { claimPhotos } from '../photos/photos';
+import { found, invalidField } from '../refusal';
+import type { Services, Tx } from '../services';
+import { requests } from './tables';
+import { publicRequestView } from './views';
+
+const selectRequest = (db: Database, id: string) =>
+  db.select().from(requests).where(eq(requests.id, id));
+
+export const findRequest = async (db: Database, id: string) =>
+  found(await selectRequest(db, id));
+
+/** The first lock of any change to a request or to its quotes. */
+export const lockRequest = async (tx: Tx, id: string) =>
+  found(await selectRequest(tx.db, id).for('no key update'));
+
+export async function postRequest(tx: Tx, input: NewRequest) {
+  if (input.deadline && hasPassed(input.deadline, tx.now))
+    throw invalidField('deadline', 'in_the_past');
+  const area = publicPoint(input.contact);
+  const request = found(
+    await tx.db
+      .insert(requests)
+      .values({
+        ...input,
+        status: 'open',
+        items: input.items.map(item => ({ id: randomUUID(), ...item })),
+        photos: await claimPhotos(tx, input.photos, {
+          providerId: null,
+          usedIn: 'request',
+          field: 'photos',
+        }),
+        areaLat: area.lat,
+        areaLng: area.lng,
+        areaLabel: nearestPlace(area).name,
+        closesOn: lastOpenDay(input.deadline, tx.now),
+        createdAt: tx.now,
+      })
+      .returning(),
+  );
+  tx.announce({
+    kind: 'requestPosted',
+    request: publicRequestView(request, tx.now),
+  });
+  return publicRequestView(request, tx.now);
+}
+
+export async function endRequest(
+  tx: Tx,
+  id: string,
+  status: Exclude<RequestState, 'open'>,
+) {
+  const request = found(
+    await tx.db
+      .update(requests)
+      .set({ status })
+      .where(eq(requests.id, id))
+      .returning(),
+  );
+  if (status === 'cancelled')
+    await recordRequestEvent(tx, id, 'request_cancelled', 'customer');
+  if (status === 'closed')
+    await recordRequestEvent(tx, id, 'request_closed', 'system');
+  return request;
+}
+
+export async function countQuotes(tx: Tx, id: string, change: 1 | -1) {
+  await tx.db
+    .update(requests)
+    .set({ quoteCount: sql`${requests.quoteCount} + ${change}` })
+    .where(eq(requests.id, id));
+}
+
+export function closeOverdueRequests(services: Services) {
+  const overdue = and(
+    eq(requests.status, 'open'),
+    lt(requests.closesOn, dayOf(services.clock.now())),
+  );
+  return eachDue(
+    services,
+    services.db.select({ id: requests.id }).from(requests).where(overdue),
+    async (tx, id) => {
+      if ((await lockRequest(tx, id)).status === 'open')
+        await endRequest(tx, id, 'closed');
+    },
+  );
+}

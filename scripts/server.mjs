@@ -1,0 +1,4 @@
+import { install, runServer } from './lib/steps.mjs';
+
+install();
+runServer();
