@@ -23,7 +23,8 @@ const zones = [
     from: './apps/server/src/demo',
   },
   {
-    target: app('components'),
+    // The editor's parts subscribe to the draft themselves, so that a keystroke redraws one row.
+    target: app('components/!(editor)/**'),
     from: app('screens', 'hooks', 'context', 'services', 'store'),
   },
   { target: app('hooks', 'context'), from: app('screens') },

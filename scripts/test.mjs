@@ -1,6 +1,12 @@
-import { install, run } from './lib/steps.mjs';
+import { installChromium } from './lib/chromium.mjs';
+import { buildWebApp, install, run } from './lib/steps.mjs';
 
 install();
 
 console.log('\nRules and server');
 run('npx', ['vitest', 'run']);
+
+console.log('\nThe app in a browser');
+installChromium();
+buildWebApp();
+run('npx', ['playwright', 'test']);

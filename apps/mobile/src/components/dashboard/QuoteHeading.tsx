@@ -1,0 +1,51 @@
+import type { ProviderQuote } from '@cotiza/domain';
+import { useTranslation } from 'react-i18next';
+import { writeAge, writeDay } from '../../utils/dates';
+import { writeVehicle } from '../../utils/wording';
+import { AppText } from '../ui/AppText';
+import { Column, Row } from '../ui/Flex';
+import { QuoteStateChip } from './QuoteStateChip';
+
+/** What was quoted and where it stands. */
+export function QuoteHeading({
+  quote,
+  now,
+}: {
+  quote: ProviderQuote;
+  now: Date;
+}) {
+  const { t } = useTranslation();
+  const { request, timeline } = quote;
+  const latest = timeline[timeline.length - 1];
+
+  function standing() {
+    if (quote.closedReason) return t(`closedReason.${quote.closedReason}`);
+    if (quote.status === 'sent')
+      return t('myQuotes.validUntil', {
+        day: writeDay(quote.validUntil, 'longDay'),
+      });
+    return (
+      latest &&
+      `${t(`event.${latest.type}`)} · ${writeAge(latest.createdAt, now)}`
+    );
+  }
+
+  return (
+    <Column gap="none">
+      <Row apart wrap>
+        <AppText variant="strong" color="inkSoft">
+          {request.vehicle
+            ? writeVehicle(request.vehicle)
+            : t(`kind.${request.kind}`)}
+        </AppText>
+        <QuoteStateChip state={quote.status} />
+      </Row>
+      <AppText variant="headline" color="red">
+        {request.title}
+      </AppText>
+      <AppText variant="detail" color="inkFaint">
+        {standing()}
+      </AppText>
+    </Column>
+  );
+}

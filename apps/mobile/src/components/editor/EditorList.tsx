@@ -1,0 +1,179 @@
+import { isWork, searchFor, type ListItem } from '@cotiza/domain';
+import {
+  FlashList,
+  type FlashListRef,
+  type ListRenderItem,
+} from '@shopify/flash-list';
+import { useCallback, useEffect, useMemo, useRef, useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
+import { useDraft, useEditor } from '../../context/EditorContext';
+import { colors, space } from '../../theme';
+import { itemsOf } from '../../utils/drafts/draft';
+import { readDraft } from '../../utils/drafts/reading';
+import { AppText } from '../ui/AppText';
+import { ChoiceChip } from '../ui/ChoiceChip';
+import { Column, Row } from '../ui/Flex';
+import { SearchBox } from '../ui/SearchBox';
+import { EditorIntro } from './EditorIntro';
+import { FillBanner } from './FillBanner';
+import { PartsHead } from './PartsHead';
+import { PriceRow } from './PriceRow';
+import { RowDetailsSheet } from './RowDetailsSheet';
+import { TermsSection } from './TermsSection';
+
+const SEARCHABLE_FROM = 10;
+/** High on the screen, so that the row stays above any keyboard with the next one in sight. */
+const REVEAL_POSITION = 0.25;
+
+const idOf = (item: ListItem) => item.id;
+
+/** The rows that a search and "unanswered only" leave. */
+function useNarrowing(items: ListItem[]) {
+  const { peek, request } = useEditor();
+  const [search, setSearch] = useState('');
+  // Fixed when switched on, so that a row does not vanish at its first digit.
+  const [wanted, setWanted] = useState<Set<string> | null>(null);
+  const shown = useMemo(() => {
+    const matches = searchFor(search);
+    return items.filter(
+      item =>
+        (wanted?.has(item.id) ?? true) && (search === '' || matches(item.name)),
+    );
+  }, [items, search, wanted]);
+
+  function toggleUnanswered() {
+    const { unanswered, misread } = readDraft(peek(), request);
+    setWanted(wanted ? null : new Set([...unanswered, ...misread]));
+  }
+
+  const showAll = useCallback(() => {
+    setSearch('');
+    setWanted(null);
+  }, []);
+
+  return {
+    shown,
+    search,
+    setSearch,
+    isUnansweredOnly: wanted !== null,
+    toggleUnanswered,
+    showAll,
+  };
+}
+
+export function EditorList() {
+  const { t } = useTranslation();
+  const { request, focus } = useEditor();
+  const list = useRef<FlashListRef<ListItem>>(null);
+  const source = useDraft(({ extraFor, addedItems }) => ({
+    extraFor,
+    addedItems,
+  }));
+  const items = useMemo(() => itemsOf(source, request), [source, request]);
+  const {
+    shown,
+    search,
+    setSearch,
+    isUnansweredOnly,
+    toggleUnanswered,
+    showAll,
+  } = useNarrowing(items);
+  const [details, setDetails] = useState<{
+    item: ListItem;
+    visible: boolean;
+    opening: number;
+  } | null>(null);
+  const hiddenTarget = useRef<string | null>(null);
+
+  useEffect(() => {
+    focus.order = shown.map(idOf);
+    focus.reveal = id => {
+      const index = focus.order.indexOf(id);
+      hiddenTarget.current =
+        index < 0 && items.some(item => item.id === id) ? id : null;
+      if (index >= 0)
+        void list.current?.scrollToIndex({
+          index,
+          viewPosition: REVEAL_POSITION,
+        });
+      else if (hiddenTarget.current) showAll();
+    };
+    if (hiddenTarget.current) focus.reveal(hiddenTarget.current);
+  }, [focus, items, shown, showAll]);
+
+  const openDetails = useCallback(
+    (item: ListItem) =>
+      setDetails(last => ({
+        item,
+        visible: true,
+        opening: (last?.opening ?? 0) + 1,
+      })),
+    [],
+  );
+  const renderRow: ListRenderItem<ListItem> = useCallback(
+    ({ item }) => <PriceRow item={item} onDetails={openDetails} />,
+    [openDetails],
+  );
+
+  return (
+    <>
+      {items.length >= SEARCHABLE_FROM && (
+        <Row wrap style={sheet.narrowing}>
+          <SearchBox
+            label={t('editor.search')}
+            value={search}
+            onChange={setSearch}
+          />
+          <ChoiceChip
+            label={t('editor.unansweredOnly')}
+            chosen={isUnansweredOnly}
+            onPress={toggleUnanswered}
+          />
+        </Row>
+      )}
+      <FlashList
+        ref={list}
+        data={shown}
+        keyExtractor={idOf}
+        renderItem={renderRow}
+        keyboardShouldPersistTaps="handled"
+        maintainVisibleContentPosition={{ disabled: true }}
+        contentContainerStyle={sheet.content}
+        ListHeaderComponent={
+          <Column style={sheet.header}>
+            <EditorIntro />
+            {isWork(request.kind) && <PartsHead />}
+            <FillBanner />
+            {items.length > 0 && shown.length === 0 && (
+              <AppText color="inkSoft">{t('editor.noRows')}</AppText>
+            )}
+          </Column>
+        }
+        ListFooterComponent={
+          <Column>
+            <TermsSection />
+          </Column>
+        }
+      />
+      {details && (
+        <RowDetailsSheet
+          key={details.opening}
+          item={details.item}
+          visible={details.visible}
+          onClose={() => setDetails({ ...details, visible: false })}
+        />
+      )}
+    </>
+  );
+}
+
+const sheet = StyleSheet.create({
+  narrowing: {
+    paddingHorizontal: space.lg,
+    paddingBottom: space.sm,
+    backgroundColor: colors.card,
+  },
+  content: { paddingHorizontal: space.md, paddingVertical: space.md },
+  header: { marginBottom: space.sm },
+});

@@ -1,0 +1,46 @@
+import type { ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { colors, space } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { Column } from '../ui/Flex';
+import { Glyph, type GlyphName } from '../ui/Glyph';
+
+interface Props {
+  icon: GlyphName;
+  title: string;
+  text?: string;
+  /** What to do next. */
+  children?: ReactNode;
+}
+
+export function EmptyView({ icon, title, text, children }: Props) {
+  return (
+    <Column gap="md" style={sheet.view}>
+      <View style={sheet.disc}>
+        <Glyph name={icon} size={36} color="brand" />
+      </View>
+      <AppText variant="headline" centered>
+        {title}
+      </AppText>
+      {text ? (
+        <AppText color="inkSoft" centered>
+          {text}
+        </AppText>
+      ) : null}
+      <Column>{children}</Column>
+    </Column>
+  );
+}
+
+const sheet = StyleSheet.create({
+  view: { paddingVertical: 40, paddingHorizontal: space.lg },
+  disc: {
+    width: 72,
+    height: 72,
+    borderRadius: 36,
+    alignSelf: 'center',
+    alignItems: 'center',
+    justifyContent: 'center',
+    backgroundColor: colors.redTint,
+  },
+});

@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { ActivityIndicator, StyleSheet } from 'react-native';
+import { colors, space } from '../../theme';
+import { describeFailure, failedWith } from '../../utils/failures';
+import { ActionButton } from '../ui/ActionButton';
+import { AppText } from '../ui/AppText';
+import { Callout } from '../ui/Callout';
+import { Column } from '../ui/Flex';
+import { EmptyView } from './EmptyView';
+
+export interface Loadable {
+  error: unknown;
+  refetch: () => Promise<unknown>;
+}
+
+export function LoadingView({ text }: { text?: string }) {
+  const { t } = useTranslation();
+  return (
+    <Column style={sheet.loading}>
+      <ActivityIndicator
+        size="large"
+        color={colors.brand}
+        aria-label={text ?? t('common.loading')}
+      />
+      {text ? (
+        <AppText color="inkSoft" centered>
+          {text}
+        </AppText>
+      ) : null}
+    </Column>
+  );
+}
+
+/** In place of data that has not come: a spinner, or why it failed. */
+export function AwaitingView({ source }: { source: Loadable }) {
+  const { t } = useTranslation();
+  if (!source.error) return <LoadingView />;
+  return (
+    <EmptyView
+      icon={
+        failedWith(source.error, 'offline')
+          ? 'wifi-off'
+          : 'alert-circle-outline'
+      }
+      title={t('common.loadFailed')}
+      text={describeFailure(source.error)}
+    >
+      <ActionButton
+        label={t('common.retry')}
+        onPress={() => void source.refetch()}
+      />
+    </EmptyView>
+  );
+}
+
+/** Above data that is shown from the phone's copy because the last fetch failed. */
+export function StaleBanner({ source }: { source: Loadable }) {
+  const { t } = useTranslation();
+  if (!source.error) return null;
+  return (
+    <Callout
+      tone="warning"
+      icon="wifi-off"
+      text={
+        failedWith(source.error, 'offline')
+          ? t('common.offline')
+          : describeFailure(source.error)
+      }
+    >
+      <ActionButton
+        look="link"
+        label={t('common.retry')}
+        onPress={() => void source.refetch()}
+      />
+    </Callout>
+  );
+}
+
+const sheet = StyleSheet.create({
+  loading: { padding: space.xl, alignItems: 'center' },
+});

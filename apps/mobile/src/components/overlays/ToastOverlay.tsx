@@ -1,0 +1,81 @@
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { colors, column, floatingShadow, radii, space } from '../../theme';
+import { AppText } from '../ui/AppText';
+import { Column, Row } from '../ui/Flex';
+import { Glyph, type GlyphName } from '../ui/Glyph';
+import { GlyphButton } from '../ui/GlyphButton';
+import { Touchable } from '../ui/Touchable';
+
+export interface Toast {
+  title: string;
+  text?: string;
+  icon?: GlyphName;
+  onPress?: () => void;
+}
+
+export function ToastOverlay({
+  toast,
+  onDismiss,
+}: {
+  toast: Toast;
+  onDismiss: () => void;
+}) {
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+
+  function open() {
+    onDismiss();
+    toast.onPress?.();
+  }
+
+  return (
+    <View style={[sheet.stage, { top: insets.top + space.xs }]}>
+      <Row role="status" gap="none" style={[sheet.toast, column]}>
+        <Touchable onPress={open} style={sheet.message}>
+          <Glyph name={toast.icon ?? 'check-circle'} color="onColor" />
+          <Column fill gap="none">
+            <AppText variant="strong" color="onColor">
+              {toast.title}
+            </AppText>
+            {toast.text ? (
+              <AppText variant="detail" color="divider">
+                {toast.text}
+              </AppText>
+            ) : null}
+          </Column>
+        </Touchable>
+        <GlyphButton
+          icon="close"
+          color="onColor"
+          label={t('common.close')}
+          onPress={onDismiss}
+        />
+      </Row>
+    </View>
+  );
+}
+
+const sheet = StyleSheet.create({
+  stage: {
+    position: 'absolute',
+    left: space.sm,
+    right: space.sm,
+    pointerEvents: 'box-none',
+  },
+  toast: {
+    borderRadius: radii.summary,
+    backgroundColor: colors.ink,
+    boxShadow: floatingShadow,
+  },
+  message: {
+    flex: 1,
+    minHeight: 50,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.md,
+    paddingLeft: space.md,
+    paddingVertical: space.xs,
+  },
+});

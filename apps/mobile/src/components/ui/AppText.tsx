@@ -1,0 +1,37 @@
+import { Text, type TextProps } from 'react-native';
+import {
+  colors,
+  typography,
+  type ColorName,
+  type TextVariant,
+} from '../../theme';
+
+interface Props extends TextProps {
+  variant?: TextVariant;
+  color?: ColorName;
+  /** Takes the room left in a row, and wraps within it. */
+  fill?: boolean;
+  centered?: boolean;
+}
+
+export function AppText({
+  variant = 'body',
+  color = 'ink',
+  fill,
+  centered,
+  style,
+  ...props
+}: Props) {
+  return (
+    <Text
+      {...props}
+      style={[
+        typography[variant],
+        { color: colors[color], flexShrink: 1 },
+        fill && { flex: 1 },
+        centered && { textAlign: 'center' },
+        style,
+      ]}
+    />
+  );
+}

@@ -1,0 +1,49 @@
+import { StyleSheet, TextInput } from 'react-native';
+import { colors, radii, space, TOUCH_SIZE, typography } from '../../theme';
+import { Row } from './Flex';
+import { Glyph } from './Glyph';
+
+interface Props {
+  label: string;
+  value: string;
+  onChange: (text: string) => void;
+}
+
+export function SearchBox({ label, value, onChange }: Props) {
+  return (
+    <Row style={sheet.box}>
+      <Glyph name="magnify" size={20} color="inkFaint" />
+      <TextInput
+        role="searchbox"
+        aria-label={label}
+        placeholder={label}
+        placeholderTextColor={colors.inkFaint}
+        value={value}
+        onChangeText={onChange}
+        autoCorrect={false}
+        returnKeyType="search"
+        style={sheet.input}
+      />
+    </Row>
+  );
+}
+
+const sheet = StyleSheet.create({
+  box: {
+    flexGrow: 1,
+    paddingLeft: space.md,
+    borderWidth: 1,
+    borderColor: colors.fieldBorder,
+    borderRadius: radii.row,
+    backgroundColor: colors.card,
+  },
+  input: {
+    ...typography.input,
+    flex: 1,
+    width: 90,
+    minHeight: TOUCH_SIZE - 2,
+    paddingVertical: 0,
+    color: colors.ink,
+    outlineWidth: 0,
+  },
+});

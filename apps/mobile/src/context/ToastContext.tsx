@@ -1,0 +1,31 @@
+import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import { AccessibilityInfo } from 'react-native';
+import { ToastOverlay, type Toast } from '../components/overlays/ToastOverlay';
+
+const SHOWN_MS = 3000;
+const SHOWN_WITH_ACTION_MS = 8000;
+
+const ToastContext = createContext<(toast: Toast) => void>(() => {});
+
+export function ToastProvider({ children }: { children: ReactNode }) {
+  const [toast, setToast] = useState<Toast | null>(null);
+
+  useEffect(() => {
+    if (!toast) return;
+    AccessibilityInfo.announceForAccessibility(toast.title);
+    const timer = setTimeout(
+      () => setToast(null),
+      toast.onPress ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [toast]);
+
+  return (
+    <ToastContext value={setToast}>
+      {children}
+      {toast && <ToastOverlay toast={toast} onDismiss={() => setToast(null)} />}
+    </ToastContext>
+  );
+}
+
+export const useToast = () => use(ToastContext);

@@ -1,0 +1,35 @@
+import { loadAsync } from 'expo-font';
+import { useEffect, useState } from 'react';
+import { startTranslations } from '../i18n';
+import { watchConnectivity } from '../services/connectivity';
+import { dropOldCopies } from '../services/queryCache';
+import { tokenVault } from '../services/tokenVault';
+import { openStore } from '../store';
+import { FONTS } from '../theme/fonts';
+
+const TIDY_AFTER_MS = 30_000;
+
+/** All of it is on the phone: starting never waits for the network. */
+async function startUp() {
+  // An unreadable token only means signing in again, and a missing font leaves the system's.
+  const [store, token] = await Promise.all([
+    openStore(),
+    tokenVault.read().catch(() => null),
+    loadAsync(FONTS).catch(() => {}),
+  ]);
+  await startTranslations(store.getState().preferences.language);
+  watchConnectivity();
+  return { store, token };
+}
+
+export function useStartUp() {
+  const [started, setStarted] = useState<Awaited<
+    ReturnType<typeof startUp>
+  > | null>(null);
+  useEffect(() => {
+    void startUp().then(setStarted);
+    const tidy = setTimeout(() => void dropOldCopies(), TIDY_AFTER_MS);
+    return () => clearTimeout(tidy);
+  }, []);
+  return started;
+}

@@ -1,0 +1,7 @@
+export * from './auth';
+export * from './catalog';
+export * from './common';
+export * from './editor';
+export * from './failures';
+export * from './feed';
+export * from './quotes';

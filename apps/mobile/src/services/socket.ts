@@ -1,0 +1,27 @@
+import type { SocketEvents } from '@cotiza/domain';
+import { io, type Socket } from 'socket.io-client';
+import { SERVER_URL } from './serverUrl';
+
+export type AppSocket = Socket<SocketEvents, Record<string, never>>;
+
+const RETRY_REFUSED_MS = 10_000;
+
+/** WebSocket alone, so that servers behind a balancer need no sticky sessions. */
+export function openSocket(token: string) {
+  const socket: AppSocket = io(SERVER_URL, {
+    auth: { token },
+    transports: ['websocket'],
+    reconnectionDelayMax: 30_000,
+  });
+  let retry: ReturnType<typeof setTimeout> | undefined;
+  // Socket.IO gives up when the server itself says no, as it does while its database is down.
+  socket.on('connect_error', ({ message }) => {
+    if (!socket.active && message !== 'unauthorized')
+      retry = setTimeout(() => socket.connect(), RETRY_REFUSED_MS);
+  });
+  function close() {
+    clearTimeout(retry);
+    socket.removeAllListeners().disconnect();
+  }
+  return { socket, close };
+}

@@ -1,0 +1,75 @@
+import type { TextStyle, ViewStyle } from 'react-native';
+
+export const colors = {
+  /** For large fills, icons and titles of 20 and up. Under or as small text, use `red`. */
+  brand: '#e5383b',
+  red: '#d11b1f',
+  redDeep: '#bb282b',
+  redTint: '#ffe8e8',
+  page: '#f5f5f5',
+  card: '#ffffff',
+  cardBorder: '#f0f0f0',
+  sectionHead: '#e8e8e8',
+  tabBar: '#e8ebf2',
+  divider: '#dadada',
+  fieldBorder: '#949494',
+  vehiclePanel: '#d4d9e3',
+  ink: '#1a1a1a',
+  inkSoft: '#4c4c4c',
+  inkFaint: '#6b6b6b',
+  onColor: '#ffffff',
+  amber: '#ffad2a',
+  amberTint: '#fff3dc',
+  green: '#1e7a1e',
+  greenTint: '#e4f4e4',
+  blue: '#0072cb',
+  orange: '#bf4c00',
+  sea: '#d3e6f5',
+  land: '#f3f1ea',
+  clear: 'transparent',
+} as const;
+export type ColorName = keyof typeof colors;
+
+export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
+export const radii = {
+  chip: 7,
+  row: 8,
+  summary: 10,
+  sheet: 16,
+  card: 17,
+} as const;
+export const TOUCH_SIZE = 44;
+/** On a tablet or a desktop the app stays a readable column. */
+export const column: ViewStyle = {
+  width: '100%',
+  maxWidth: 640,
+  alignSelf: 'center',
+};
+export const cardShadow = '0 1px 3px rgba(0, 0, 0, 0.06)';
+export const floatingShadow = '0 4px 16px rgba(0, 0, 0, 0.25)';
+
+const text = (
+  fontFamily: string,
+  fontSize: number,
+  lineHeight: number,
+): TextStyle => ({ fontFamily, fontSize, lineHeight });
+const figures: TextStyle = { fontVariant: ['tabular-nums'] };
+
+export const typography = {
+  hero: { ...text('Inter_700Bold', 40, 48), ...figures },
+  title: text('Inter_700Bold', 24, 30),
+  sheetTitle: text('Inter_600SemiBold', 22, 28),
+  barTitle: text('Inter_600SemiBold', 20, 26),
+  total: { ...text('Inter_700Bold', 20, 26), ...figures },
+  headline: text('Inter_700Bold', 17, 22),
+  amount: { ...text('Inter_600SemiBold', 15, 20), ...figures },
+  strong: text('Inter_600SemiBold', 14, 19),
+  body: text('Inter_400Regular', 14, 20),
+  label: text('Inter_500Medium', 13, 17),
+  chip: text('Inter_500Medium', 12, 16),
+  detail: text('Inter_400Regular', 12, 16),
+  // No line height: it shifts the text of an iOS field off centre.
+  input: { fontFamily: 'Inter_400Regular', fontSize: 16 },
+  amountInput: { fontFamily: 'Inter_600SemiBold', fontSize: 16, ...figures },
+} satisfies Record<string, TextStyle>;
+export type TextVariant = keyof typeof typography;
