@@ -32,7 +32,7 @@ export async function startServer(
     announcer: new EventEmitter(),
   };
   const { app, api } = await buildApp(services);
-  demoRoutes(api, standIns);
+  demoRoutes(app, api, standIns);
 
   const url = await app.listen({ port: config.PORT, host: config.HOST });
   const stopJobs = keepRunningJobs(services, err =>
