@@ -1,48 +1,72 @@
 import { EventEmitter } from 'node:events';
 import { StartupError, type Config } from './config';
-import { openDatabase } from './db/database';
+import { openDatabase, type Database } from './db/database';
 import { demoRoutes } from './demo/routes';
 import { createStandIns } from './demo/standIns';
+import { connectGateways } from './gateways/http';
 import { buildApp } from './http/app';
 import { keepRunningJobs } from './jobs/jobs';
+import { relayAnnouncements } from './realtime/relay';
 import type { Services } from './services';
 import { claimDatabase } from './settings/settings';
 
-/** Opens the database, chooses the gateways and listens. */
-export async function startServer(
-  config: Config,
-  print: (line: string) => void,
-) {
+type Print = (line: string) => void;
+
+async function chooseGateways(config: Config, db: Database, print: Print) {
   if (config.APP_MODE === 'production')
-    throw new StartupError(
-      'Production needs real gateways, and none is configured.',
-    );
-  const database = await openDatabase(config);
-  const { db } = database;
-  await claimDatabase(db, config.APP_MODE);
-
+    return { ...connectGateways(config), standIns: null };
   const standIns = await createStandIns(db, print);
-  const { clock, sms, payments } = standIns;
-  const services: Services = {
-    config,
-    db,
-    clock,
-    sms,
-    payments,
-    announcer: new EventEmitter(),
-  };
-  const { app, api } = await buildApp(services);
-  demoRoutes(app, api, standIns);
+  return { ...standIns, standIns };
+}
 
-  const url = await app.listen({ port: config.PORT, host: config.HOST });
-  const stopJobs = keepRunningJobs(services, err =>
-    app.log.error({ err }, 'a job failed'),
-  );
-
+/** Opens the database, chooses the gateways and listens. */
+export async function startServer(config: Config, print: Print) {
+  const opened: (() => PromiseLike<unknown>)[] = [];
   async function stop() {
-    await app.close();
-    await stopJobs();
-    await database.close();
+    for (const close of opened.splice(0).reverse()) await close();
   }
-  return { url, services, stop };
+
+  try {
+    const database = await openDatabase(config);
+    opened.push(() => database.close());
+    const { db, pool } = database;
+    await claimDatabase(db, config.APP_MODE);
+
+    const { clock, sms, payments, standIns } = await chooseGateways(
+      config,
+      db,
+      print,
+    );
+    const services: Services = {
+      config,
+      db,
+      clock,
+      sms,
+      payments,
+      announcer: new EventEmitter(),
+    };
+    const { app, api, io } = await buildApp(services);
+    opened.push(() => app.close());
+    if (standIns) demoRoutes(app, api, standIns);
+    if (pool)
+      await relayAnnouncements(io, pool, services.announcer, err =>
+        app.log.warn({ err }, 'the other servers could not be reached'),
+      );
+
+    await app.ready();
+    const url = await app
+      .listen({ port: config.PORT, host: config.HOST })
+      .catch((cause: Error) => {
+        throw new StartupError(`Check PORT and HOST: ${cause.message}`);
+      });
+    const stopJobs = keepRunningJobs(services, err =>
+      app.log.error({ err }, 'a job failed'),
+    );
+    // Together, so that no new call is taken while a job finishes.
+    opened.push(() => Promise.all([app.close(), stopJobs()]));
+    return { url, services, stop };
+  } catch (error) {
+    await stop();
+    throw error;
+  }
 }

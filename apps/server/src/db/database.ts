@@ -25,9 +25,17 @@ const migrationsFolder = fileURLToPath(
 /** Only the driver in use is loaded, since the embedded one is large. */
 export async function openDatabase({
   DATABASE_URL,
+  DATABASE_POOL_SIZE,
   DATA_DIR,
-}: Pick<Config, 'DATABASE_URL' | 'DATA_DIR'>): Promise<OpenDatabase> {
+}: Pick<
+  Config,
+  'DATABASE_URL' | 'DATABASE_POOL_SIZE' | 'DATA_DIR'
+>): Promise<OpenDatabase> {
   return DATABASE_URL
-    ? (await import('./postgres')).openPostgres(DATABASE_URL, migrationsFolder)
+    ? (await import('./postgres')).openPostgres(
+        DATABASE_URL,
+        migrationsFolder,
+        DATABASE_POOL_SIZE,
+      )
     : (await import('./embedded')).openEmbedded(DATA_DIR, migrationsFolder);
 }

@@ -1,4 +1,5 @@
-import { LIMITS, okSchema } from '@cotiza/domain';
+import { randomUUID } from 'node:crypto';
+import { LIMITS, MINUTE_MS } from '@cotiza/domain';
 import compress from '@fastify/compress';
 import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
@@ -23,10 +24,14 @@ import { walletRoutes } from '../wallet/routes';
 import { createApi } from './api';
 import { acceptBodies } from './bodies';
 import { answerError } from './errors';
+import { healthRoutes } from './health';
+import { serializers } from './logging';
 import { describeApi } from './openapi';
+import { limitRates } from './rateLimits';
 import { serveWebApp } from './webApp';
 
 const SUBJECTS = [
+  healthRoutes,
   settingsRoutes,
   authRoutes,
   requestRoutes,
@@ -43,11 +48,19 @@ const SUBJECTS = [
   opsRoutes,
 ];
 
+/** Long enough for a photo over a poor signal. */
+const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
+const IDLE_SWEEP_MS = 100;
+
 export async function buildApp(services: Services) {
   const { config } = services;
   const app = Fastify({
     bodyLimit: LIMITS.jsonBodyBytes,
-    logger: { level: config.LOG_LEVEL },
+    logger: { level: config.LOG_LEVEL, serializers },
+    genReqId: () => randomUUID(),
+    trustProxy: config.TRUST_PROXY,
+    requestTimeout: REQUEST_TIMEOUT_MS,
+    return503OnClosing: false,
     frameworkErrors: answerError,
   });
   app.setValidatorCompiler(validatorCompiler);
@@ -58,6 +71,10 @@ export async function buildApp(services: Services) {
     answerError(new Refusal('not_found'), request, reply),
   );
 
+  app.addHook('onRequest', (request, reply, done) => {
+    reply.header('x-request-id', request.id);
+    done();
+  });
   await app.register(helmet, {
     contentSecurityPolicy: {
       directives: {
@@ -73,19 +90,24 @@ export async function buildApp(services: Services) {
     globalDecompression: false,
   });
   await acceptBodies(app);
+  await limitRates(app, services);
   await describeApi(app);
 
   const api = createApi(app, services);
-  api.anyone(
-    'GET /health',
-    { summary: 'Whether the process is up', returns: okSchema },
-    () => ({ ok: true }),
-  );
   for (const addRoutes of SUBJECTS) addRoutes(api);
   if (config.APP_DIR) await serveWebApp(app, config.APP_DIR);
 
   const io = serveSockets(app.server, services);
-  // Closing the transport, not the socket, leaves phones trying to reconnect.
-  app.addHook('preClose', () => void io.engine.close());
-  return { app, api };
+  app.addHook('preClose', async () => {
+    // Closing the transport, not the socket, leaves phones trying to reconnect.
+    io.engine.close();
+    await io.of('/').adapter.close();
+    // Node closes only the connections that are idle now, and would wait on those kept alive after their answer.
+    const sweep = setInterval(
+      () => app.server.closeIdleConnections(),
+      IDLE_SWEEP_MS,
+    ).unref();
+    app.server.once('close', () => clearInterval(sweep));
+  });
+  return { app, api, io };
 }

@@ -4,6 +4,7 @@ import {
   hasZodFastifySchemaValidationErrors,
   type ZodFastifySchemaValidationError,
 } from 'fastify-type-provider-zod';
+import { isOutage } from '../db/outages';
 import { invalidFields, Refusal } from '../refusal';
 
 function describeIssue({
@@ -23,6 +24,7 @@ function toRefusal(error: FastifyError | Refusal) {
   if (error instanceof Refusal) return error;
   if (hasZodFastifySchemaValidationErrors(error))
     return invalidFields(error.validation.map(describeIssue));
+  if (isOutage(error)) return new Refusal('unavailable');
   const status = error.statusCode ?? 500;
   if (status === 413) return new Refusal('too_large');
   if (status === 404) return new Refusal('not_found');

@@ -1,4 +1,11 @@
-import { index, json, pgTable, primaryKey, text } from 'drizzle-orm/pg-core';
+import {
+  index,
+  integer,
+  json,
+  pgTable,
+  primaryKey,
+  text,
+} from 'drizzle-orm/pg-core';
 import { instant } from '../db/columns';
 
 export const idempotencyKeys = pgTable(
@@ -16,3 +23,10 @@ export const idempotencyKeys = pgTable(
     index().on(table.createdAt),
   ],
 );
+
+export const callCounts = pgTable('call_counts', {
+  /** A keyed hash of the route and the account or address. */
+  key: text().primaryKey(),
+  calls: integer().notNull(),
+  endsAt: instant().notNull(),
+});

@@ -1,7 +1,9 @@
+import { setTimeout as pause } from 'node:timers/promises';
 import { forgetOldCodes } from '../auth/codes';
 import { endIdleSessions } from '../auth/sessions';
 import { expireOverdueExtras } from '../extras/extras';
 import { forgetOldKeys } from '../http/idempotency';
+import { forgetOldCounts } from '../http/rateLimits';
 import { dropUnusedPhotos } from '../photos/photos';
 import { withdrawOffersOfLeavers } from '../providers/deletion';
 import { purgeDeletedAccounts } from '../providers/purge';
@@ -12,7 +14,7 @@ import type { Services } from '../services';
 import { askAboutPendingTopUps } from '../wallet/topUps';
 import { eachOf } from './eachDue';
 
-const JOBS = [
+const DATABASE_JOBS = [
   expireOverdueQuotes,
   closeOverdueRequests,
   expireOverdueExtras,
@@ -22,28 +24,36 @@ const JOBS = [
   endIdleSessions,
   forgetOldCodes,
   forgetOldKeys,
+  forgetOldCounts,
   dropUnusedPhotos,
-  askAboutPendingTopUps,
 ];
 
 const PAUSE_MS = 30_000;
 
+const runDatabaseJobs = (services: Services) =>
+  eachOf(DATABASE_JOBS, job => job(services));
+
+/** Each lane keeps its own pace, so that a slow gateway holds up no expiry. */
+const LANES = [runDatabaseJobs, askAboutPendingTopUps];
+
 export const runDueJobs = (services: Services) =>
-  eachOf(JOBS, job => job(services));
+  eachOf(LANES, lane => lane(services));
 
 /** Runs the jobs now and after every pause. The function that it returns stops them and waits. */
 export function keepRunningJobs(
   services: Services,
   onError: (error: unknown) => void,
 ) {
-  let timer: NodeJS.Timeout | undefined;
-  let running = run();
-  async function run() {
-    await runDueJobs(services).catch(onError);
-    timer = setTimeout(() => void (running = run()), PAUSE_MS);
-  }
+  const stopping = new AbortController();
+  const { signal } = stopping;
+  const running = LANES.map(async lane => {
+    while (!signal.aborted) {
+      await lane(services).catch(onError);
+      await pause(PAUSE_MS, null, { signal }).catch(() => {});
+    }
+  });
   return async () => {
-    await running;
-    clearTimeout(timer);
+    stopping.abort();
+    await Promise.all(running);
   };
 }

@@ -6,7 +6,7 @@ import type {
   WalletTx,
 } from '@cotiza/domain';
 
-/** Something that was committed, for those who listen in this process. */
+/** Something that was committed, on this server or another. */
 export type Announcement =
   | { kind: 'requestPosted'; request: PostedRequest }
   | { kind: 'quoteChanged'; providerId: string; hint: QuoteHint }
@@ -19,4 +19,8 @@ export type Announcement =
   | { kind: 'alertsChanged'; providerId: string; alerts: FeedFilter | null }
   | { kind: 'sessionEnded'; tokenHash: string };
 
-export type Announcer = EventEmitter<{ announcement: [Announcement] }>;
+export type Announcer = EventEmitter<{
+  announcement: [Announcement, from?: 'relayed'];
+  /** This server hears the others again, and may have missed some of what they announced. */
+  gap: [];
+}>;

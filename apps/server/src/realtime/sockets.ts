@@ -9,6 +9,7 @@ import { findSession } from '../auth/sessions';
 import { alertsOf, findProvider } from '../providers/providers';
 import type { Services } from '../services';
 import type { Announcement } from './announcements';
+import type { RelayEvents } from './relay';
 
 interface Listener {
   providerId: string;
@@ -19,7 +20,7 @@ interface Listener {
 type Sockets = Server<
   Record<string, never>,
   SocketEvents,
-  Record<string, never>,
+  RelayEvents,
   Listener
 >;
 
@@ -37,6 +38,7 @@ async function identify(
   );
 }
 
+/** Every server hears every announcement, so each tells only its own phones. */
 function deliver(io: Sockets, announcement: Announcement) {
   const listeners = io.of('/').sockets;
   switch (announcement.kind) {
@@ -54,7 +56,7 @@ function deliver(io: Sockets, announcement: Announcement) {
       }
       return;
     case 'quoteChanged': {
-      const provider = io.to(announcement.providerId);
+      const provider = io.local.to(announcement.providerId);
       if (announcement.hint.event === 'quote_accepted')
         provider.emit('quote:accepted', announcement.hint);
       provider.emit('quote:status', announcement.hint);
@@ -62,7 +64,7 @@ function deliver(io: Sockets, announcement: Announcement) {
     }
     case 'walletChanged': {
       const { providerId, transactionId, status } = announcement;
-      io.to(providerId).emit('wallet:updated', { transactionId, status });
+      io.local.to(providerId).emit('wallet:updated', { transactionId, status });
       return;
     }
     case 'alertsChanged':
@@ -72,7 +74,7 @@ function deliver(io: Sockets, announcement: Announcement) {
       }
       return;
     case 'sessionEnded':
-      io.in(announcement.tokenHash).disconnectSockets(true);
+      io.local.in(announcement.tokenHash).disconnectSockets(true);
   }
 }
 
@@ -88,7 +90,8 @@ export function serveSockets(http: HttpServer, services: Services) {
         socket.data = listener;
         next();
       },
-      () => next(new Error('unavailable')),
+      // A phone retries after a closed transport, and gives up after a refusal.
+      () => socket.conn.close(),
     );
   });
   io.on(
@@ -98,5 +101,9 @@ export function serveSockets(http: HttpServer, services: Services) {
   services.announcer.on('announcement', announcement =>
     deliver(io, announcement),
   );
+  // Phones reconnect by themselves, show their token again and refetch.
+  services.announcer.on('gap', () => {
+    for (const socket of io.of('/').sockets.values()) socket.conn.close();
+  });
   return io;
 }
