@@ -9,10 +9,11 @@ const squeeze = (text: string) =>
   foldText(maskContacts(text)).replace(/(?<!\d) | (?!\d)/g, '');
 
 // Not the singular, but the same for both: funda(s), quintal(es), paquete(s), galón and galones.
+// Two letters always stay, so that `mes` is not `m`.
 const unitStem = (unit: string) =>
   foldText(maskContacts(unit))
     .replace(/\./g, '')
-    .replace(/(?<=[a-z])(?:es|e|s)\b/g, '')
+    .replace(/(?<=[a-z]{2})[es]+\b/g, '')
     .replace(/ /g, '');
 
 /** Two items share a remembered price when their keys are equal. */

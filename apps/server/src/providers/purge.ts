@@ -13,7 +13,7 @@ import { requests } from '../requests/tables';
 import type { Services, Tx } from '../services';
 import { visits } from '../visits/tables';
 import { isLeaving } from './deletion';
-import { lockProvider, updateProvider } from './providers';
+import { findProvider, lockProvider, updateProvider } from './providers';
 import { providers } from './tables';
 
 const ERASED = '—';
@@ -86,8 +86,12 @@ async function purgeProvider(tx: Tx, providerId: string) {
     .where(inArray(requests.id, theirRequests))
     .orderBy(requests.id)
     .for('no key update');
-  const { phone } = await lockProvider(tx, providerId);
+  const { phone } = await findProvider(db, providerId);
   if (!phone) return;
+  // Before the provider's lock, as sign-in takes them; the other order deadlocks.
+  for (const table of [smsChallenges, smsMessages])
+    await db.delete(table).where(eq(table.phone, phone));
+  if ((await lockProvider(tx, providerId)).purgedAt) return;
 
   const won = db
     .select({ id: quotes.requestId })
@@ -102,8 +106,6 @@ async function purgeProvider(tx: Tx, providerId: string) {
   await eraseQuotes(tx, providerId);
   for (const table of [reviews, photos, priceBook])
     await db.delete(table).where(eq(table.providerId, providerId));
-  for (const table of [smsChallenges, smsMessages])
-    await db.delete(table).where(eq(table.phone, phone));
   await db.delete(idempotencyKeys).where(eq(idempotencyKeys.owner, providerId));
   await updateProvider(tx, providerId, {
     phone: null,

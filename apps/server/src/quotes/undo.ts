@@ -1,7 +1,9 @@
 import { HOUR_MS, isWon, later, POLICY } from '@cotiza/domain';
 import { extrasOf } from '../extras/moves';
 import { lockWithReferrer, reverseReferralCredit } from '../referrals/credits';
+import { Refusal } from '../refusal';
 import { endRequest, lockRequest } from '../requests/requests';
+import { isOpen } from '../requests/views';
 import type { Tx } from '../services';
 import { findVisit } from '../visits/moves';
 import { refundable, refundCommission } from '../wallet/commissions';
@@ -37,6 +39,8 @@ async function whyLate(
 export async function cancelRequest(tx: Tx, requestId: string) {
   const request = await lockRequest(tx, requestId);
   if (request.status === 'cancelled') return request;
+  if (request.status !== 'awarded' && !isOpen(request, tx.now))
+    throw new Refusal('request_not_open');
   for (const quote of await quotesOn(tx, requestId)) {
     if (isWon(quote.status)) {
       const cancelled = await moveQuote(tx, quote, 'cancel', {

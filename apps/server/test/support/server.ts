@@ -1,7 +1,10 @@
 import { readConfig } from '../../src/config';
 import { startServer } from '../../src/main';
+import { holdAnswersToSchemas } from './answerCheck';
 import { connect } from './client';
 import { createTestDatabase } from './database';
+
+holdAnswersToSchemas();
 
 /**
  * The real server on a free port. Unless `settings` name a database or a folder, it gets an empty
