@@ -2,6 +2,7 @@ import { EventEmitter } from 'node:events';
 import { StartupError, type Config } from './config';
 import { openDatabase, type Database } from './db/database';
 import { demoRoutes } from './demo/routes';
+import { topUpSamples } from './demo/samples/topUp';
 import { createStandIns } from './demo/standIns';
 import { connectGateways } from './gateways/http';
 import { buildApp } from './http/app';
@@ -16,6 +17,7 @@ async function chooseGateways(config: Config, db: Database, print: Print) {
   if (config.APP_MODE === 'production')
     return { ...connectGateways(config), standIns: null };
   const standIns = await createStandIns(db, print);
+<<<<<<< Updated upstream
   return { ...standIns, standIns };
 }
 
@@ -69,4 +71,30 @@ export async function startServer(config: Config, print: Print) {
     await stop();
     throw error;
   }
+=======
+  const { clock, sms, payments } = standIns;
+  const services: Services = {
+    config,
+    db,
+    clock,
+    sms,
+    payments,
+    announcer: new EventEmitter(),
+  };
+  const { app, api } = await buildApp(services);
+  demoRoutes(app, api, standIns);
+  await topUpSamples(services);
+
+  const url = await app.listen({ port: config.PORT, host: config.HOST });
+  const stopJobs = keepRunningJobs(services, err =>
+    app.log.error({ err }, 'a job failed'),
+  );
+
+  async function stop() {
+    await app.close();
+    await stopJobs();
+    await database.close();
+  }
+  return { url, services, stop };
+>>>>>>> Stashed changes
 }
