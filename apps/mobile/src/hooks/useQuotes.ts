@@ -14,6 +14,8 @@ import { useMemo } from 'react';
 import { useSession } from '../context/SessionContext';
 import { quotesApi, type QuoteSearch } from '../services/api/quotesApi';
 import { keys, queryClient, refresh } from '../services/queryCache';
+import { failedWith, isUnanswered } from '../utils/failures';
+import { timeOf } from '../utils/jobs/standing';
 import { usePages } from './usePages';
 
 export const ACTIVE_STATES = QUOTE_STATES.filter(
@@ -49,13 +51,37 @@ export function useQuote(quoteId: string | undefined) {
   return { data: data ?? findInLists(quoteId), error, refetch };
 }
 
-/** An action that answers with the changed quote. After a failure the refetch shows where things stand. */
+interface QuoteAction<Input> {
+  /** Gives the quote as the action leaves it. */
+  act: (input: Input) => Promise<ProviderQuote>;
+  /** Whether a quote shows that the action happened, for when its reply was lost. */
+  hasLanded: (quote: ProviderQuote, input: Input) => boolean;
+  onDone: () => void;
+}
+
+/** An unanswered action is looked up and never sent again by itself. */
 export function useQuoteAction<Input = void>(
-  act: (input: Input) => Promise<ProviderQuote>,
+  quoteId: string,
+  { act, hasLanded, onDone }: QuoteAction<Input>,
 ) {
+  async function actOrLookUp(input: Input) {
+    try {
+      return await act(input);
+    } catch (error) {
+      // A retry of what did get through is refused for the quote's new state.
+      if (!isUnanswered(error) && !failedWith(error, 'wrong_state'))
+        throw error;
+      const quote = await quotesApi.one(quoteId).catch(() => undefined);
+      if (quote && hasLanded(quote, input)) return quote;
+      throw error;
+    }
+  }
   return useMutation({
-    mutationFn: act,
-    onSuccess: quote => queryClient.setQueryData(keys.quote(quote.id), quote),
+    mutationFn: actOrLookUp,
+    onSuccess: quote => {
+      queryClient.setQueryData(keys.quote(quoteId), quote);
+      onDone();
+    },
     onSettled: () => refresh(keys.quotes, keys.wallet),
   });
 }
@@ -69,18 +95,10 @@ export function useScheduledVisits(wanted = true) {
   return useMemo(
     () =>
       (items ?? [])
-        .flatMap(quote =>
-          quote.visit?.startsAt && quote.visit.endsAt
-            ? [
-                {
-                  quote,
-                  title: quote.request.title,
-                  startsAt: quote.visit.startsAt,
-                  endsAt: quote.visit.endsAt,
-                },
-              ]
-            : [],
-        )
+        .flatMap(quote => {
+          const time = timeOf(quote.visit);
+          return time ? [{ quote, title: quote.request.title, ...time }] : [];
+        })
         .sort((a, b) => Date.parse(a.startsAt) - Date.parse(b.startsAt)),
     [items],
   );

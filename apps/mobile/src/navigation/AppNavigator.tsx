@@ -2,6 +2,7 @@ import { NavigationContainer } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
 import type { ReactNode } from 'react';
 import { QuoteEditorScreen } from '../screens/QuoteEditorScreen';
+import { QuoteItemsScreen } from '../screens/QuoteItemsScreen';
 import { QuoteRecordScreen } from '../screens/QuoteRecordScreen';
 import { RequestDetailScreen } from '../screens/RequestDetailScreen';
 import { SignInScreen } from '../screens/SignInScreen';
@@ -23,6 +24,7 @@ export function AppNavigator({ children }: { children: ReactNode }) {
         <Screens.Screen name="Tabs" component={MainTabs} />
         <Screens.Screen name="RequestDetail" component={RequestDetailScreen} />
         <Screens.Screen name="QuoteEditor" component={QuoteEditorScreen} />
+        <Screens.Screen name="QuoteItems" component={QuoteItemsScreen} />
         <Screens.Screen name="QuoteRecord" component={QuoteRecordScreen} />
         <Screens.Screen name="SignIn" component={SignInScreen} />
       </Screens.Navigator>

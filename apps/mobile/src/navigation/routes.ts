@@ -20,6 +20,7 @@ export type StackRoutes = {
   RequestDetail: { requestId: string };
   QuoteEditor: EditorTarget;
   QuoteRecord: { quoteId: string };
+  QuoteItems: { quoteId: string; picking?: boolean };
   /** With `requestId`, a quote is waiting to be sent and a new account may be made. */
   SignIn: { requestId?: string };
   /** With `amountDop`, a send is waiting for this much. */
@@ -60,6 +61,10 @@ export const linking: LinkingOptions<StackRoutes> = {
       RequestDetail: 'requests/:requestId',
       QuoteEditor: 'requests/:requestId/quote',
       QuoteRecord: 'quotes/:quoteId',
+      QuoteItems: {
+        path: 'quotes/:quoteId/items',
+        parse: { picking: Boolean },
+      },
       SignIn: 'sign-in',
       TopUp: { path: 'top-up', parse: { amountDop: Number } },
       Notices: 'notifications',

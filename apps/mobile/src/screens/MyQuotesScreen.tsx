@@ -1,8 +1,9 @@
-import { QUOTE_TABS, type QuoteTab } from '@cotiza/domain';
+import { QUOTE_TABS, type ProviderQuote, type QuoteTab } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { VisitorView } from '../components/auth/VisitorView';
 import { MyQuoteCard } from '../components/dashboard/MyQuoteCard';
 import { DraftList } from '../components/editor/DraftList';
+import { VisitAgenda } from '../components/job/VisitAgenda';
 import { EmptyView } from '../components/layout/EmptyView';
 import { PagedList } from '../components/layout/PagedList';
 import { ScreenFrame, ScrollBody } from '../components/layout/ScreenFrame';
@@ -10,11 +11,11 @@ import { TabHead } from '../components/layout/TabHead';
 import { ActionButton } from '../components/ui/ActionButton';
 import { SegmentedControl } from '../components/ui/SegmentedControl';
 import { useSession } from '../context/SessionContext';
-import { useQuoteList } from '../hooks/useQuotes';
+import { useQuoteNews } from '../hooks/useQuoteNews';
+import { useQuoteList, useScheduledVisits } from '../hooks/useQuotes';
 import { useNow } from '../hooks/useSettings';
 import type { TabProps } from '../navigation/routes';
-
-const QUOTE_TAB_NAMES = Object.keys(QUOTE_TABS) as QuoteTab[];
+import { QUOTE_TAB_NAMES } from '../utils/jobs/standing';
 
 export function MyQuotesScreen({ navigation, route }: TabProps<'MyQuotes'>) {
   const { t } = useTranslation();
@@ -23,6 +24,18 @@ export function MyQuotesScreen({ navigation, route }: TabProps<'MyQuotes'>) {
   const tab =
     QUOTE_TAB_NAMES.find(name => name === route.params?.tab) ?? 'sent';
   const quotes = useQuoteList({ status: QUOTE_TABS[tab] });
+  const visits = useScheduledVisits(tab === 'accepted');
+  const news = useQuoteNews();
+
+  const open = (quote: ProviderQuote) =>
+    navigation.navigate('QuoteRecord', { quoteId: quote.id });
+
+  function markOf(name: QuoteTab) {
+    const count = news.countUnder(name);
+    return count > 0
+      ? { count, spoken: t('myQuotes.unread', { count }) }
+      : undefined;
+  }
 
   if (!isSignedIn) {
     return (
@@ -43,6 +56,7 @@ export function MyQuotesScreen({ navigation, route }: TabProps<'MyQuotes'>) {
             label={t('myQuotes.title')}
             options={QUOTE_TAB_NAMES}
             labelOf={name => t(`quoteTab.${name}`)}
+            markOf={markOf}
             value={tab}
             onChange={name => navigation.setParams({ tab: name })}
           />
@@ -52,14 +66,22 @@ export function MyQuotesScreen({ navigation, route }: TabProps<'MyQuotes'>) {
       <PagedList
         key={tab}
         source={quotes}
-        header={tab === 'sent' && <DraftList />}
+        header={
+          tab === 'sent' ? (
+            <DraftList />
+          ) : (
+            tab === 'accepted' &&
+            visits.length > 0 && (
+              <VisitAgenda visits={visits} now={now} onOpen={open} />
+            )
+          )
+        }
         renderItem={quote => (
           <MyQuoteCard
             quote={quote}
             now={now}
-            onPress={() =>
-              navigation.navigate('QuoteRecord', { quoteId: quote.id })
-            }
+            hasNews={news.quoteIds.has(quote.id)}
+            onPress={() => open(quote)}
           />
         )}
         empty={

@@ -1,158 +1,262 @@
 import {
   allows,
-  commissionOn,
+  isWon,
+  isWork,
   QUOTE_MOVES,
   RETRACTED_STATES,
-  toCentavos,
   type ProviderQuote,
 } from '@cotiza/domain';
-import { useNavigation } from '@react-navigation/native';
-import { useEffect, useState } from 'react';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { statusAt } from '../components/dashboard/ClosedRequestCallout';
 import { ContactPanel } from '../components/dashboard/ContactPanel';
+import { OfferChips } from '../components/dashboard/OfferChips';
 import { QuoteHeading } from '../components/dashboard/QuoteHeading';
-import { AwaitingView, StaleBanner } from '../components/layout/LoadStates';
+import { BillView } from '../components/job/BillView';
+import { ExtrasSection } from '../components/job/ExtrasSection';
+import { JobFormSheet } from '../components/job/JobFormSheet';
+import { JobQuestions } from '../components/job/JobQuestions';
+import { LinkPanel } from '../components/job/LinkPanel';
+import { MoneyGrid } from '../components/job/MoneyGrid';
+import { OutcomePanels } from '../components/job/OutcomePanels';
+import { ReportPanel } from '../components/job/ReportPanel';
+import { ReportSheet } from '../components/job/ReportSheet';
+import { ScheduleSheet } from '../components/job/ScheduleSheet';
+import { TermsPanel } from '../components/job/TermsPanel';
+import { TimelinePanel } from '../components/job/TimelinePanel';
+import { VisitPanel } from '../components/job/VisitPanel';
+import {
+  AwaitingView,
+  StaleBanner,
+  type Loadable,
+} from '../components/layout/LoadStates';
 import { ScreenFrame, ScrollBody } from '../components/layout/ScreenFrame';
 import { TopBar } from '../components/layout/TopBar';
-import { ConfirmDialog } from '../components/overlays/ConfirmDialog';
-import { ActionButton } from '../components/ui/ActionButton';
-import { AmountLine } from '../components/ui/AmountLine';
-import { AppText } from '../components/ui/AppText';
-import { ButtonPair } from '../components/ui/ButtonPair';
-import { Row } from '../components/ui/Flex';
+import type { ButtonAction } from '../components/ui/ActionButton';
+import { ButtonPair, type Actions } from '../components/ui/ButtonPair';
+import { GlyphButton } from '../components/ui/GlyphButton';
 import { Divider, Panel } from '../components/ui/Panel';
 import { SectionHead } from '../components/ui/SectionHead';
-import { useMarkNoticesRead } from '../hooks/useAccount';
-import { useQuote, useQuoteAction } from '../hooks/useQuotes';
+import { useMarkNoticesRead, useProfile } from '../hooks/useAccount';
+import { useJobSteps, type JobStep } from '../hooks/useJobSteps';
+import { usePrivatePhotos } from '../hooks/usePhotos';
+import { usePicking } from '../hooks/usePicking';
+import { useQuote, useScheduledVisits } from '../hooks/useQuotes';
 import { useNow } from '../hooks/useSettings';
+import { useShareText } from '../hooks/useShareText';
 import type { ScreenProps } from '../navigation/routes';
-import { quotesApi } from '../services/api/quotesApi';
-import { writeMoment } from '../utils/dates';
+import { usePhoneState } from '../store';
+import { draftIdOf } from '../utils/drafts/draft';
+import { billOf } from '../utils/jobs/bill';
+import { writeJobRecord } from '../utils/jobs/sharedText';
+import { needsPicking } from '../utils/jobs/standing';
 
-function SentActions({ quote }: { quote: ProviderQuote }) {
+function RecordView({
+  quote,
+  source,
+}: {
+  quote: ProviderQuote;
+  source: Loadable;
+}) {
   const { t } = useTranslation();
   const navigation = useNavigation();
-  const [isAsking, setAsking] = useState(false);
-  const withdraw = useQuoteAction(() => quotesApi.withdraw(quote.id));
-  return (
-    <>
-      <ButtonPair
-        secondary={{
-          label: t('quote.withdraw'),
-          onPress: () => setAsking(true),
-        }}
-        primary={{
-          label: t('common.edit'),
-          onPress: () =>
-            navigation.navigate('QuoteEditor', {
-              requestId: quote.requestId,
-              quoteId: quote.id,
-              purpose: 'edit',
-            }),
-        }}
-      />
-      <ConfirmDialog
-        visible={isAsking}
-        icon="file-undo-outline"
-        title={t('quote.withdrawTitle')}
-        text={t('quote.withdrawText')}
-        confirm={{
-          label: t('quote.withdraw'),
-          busy: withdraw.isPending,
-          onPress: () => withdraw.mutate(),
-        }}
-        error={withdraw.error}
-        onClose={() => setAsking(false)}
-      />
-    </>
-  );
-}
-
-export function QuoteRecordScreen({
-  navigation,
-  route,
-}: ScreenProps<'QuoteRecord'>) {
-  const { t } = useTranslation();
-  const { quoteId } = route.params;
   const now = useNow();
-  const source = useQuote(quoteId);
-  const quote = source.data;
-  const markRead = useMarkNoticesRead();
-  const eventCount = quote?.timeline.length;
-  useEffect(() => {
-    if (eventCount) markRead({ quoteId });
-  }, [eventCount, quoteId, markRead]);
+  const share = useShareText();
+  const businessName = useProfile().data?.businessName;
+  const steps = useJobSteps(quote);
+  const { id: quoteId, requestId, request, status, visit, report } = quote;
+  const booked = useScheduledVisits(steps.can.schedule);
+  const visitPhotos = usePrivatePhotos(visit?.photos ?? []);
+  const reportPhotos = usePrivatePhotos(
+    report?.photoUrl ? [report.photoUrl] : [],
+  );
+  const { picked } = usePicking(quote);
+  const hasExtraDraft = usePhoneState(state =>
+    Boolean(
+      state.drafts[draftIdOf({ requestId, quoteId, purpose: 'extra' })]
+        ?.savedAt,
+    ),
+  );
 
-  const head = <TopBar title={t('quote.title')} />;
-  if (!quote) {
-    return (
-      <ScreenFrame head={head}>
-        <AwaitingView source={source} />
-      </ScreenFrame>
-    );
+  const openEditor = (purpose?: 'edit' | 'extra') =>
+    navigation.navigate('QuoteEditor', {
+      requestId,
+      quoteId,
+      ...(purpose && { purpose }),
+    });
+  const button = (step: JobStep, label: string, icon?: ButtonAction['icon']) =>
+    steps.can[step]
+      ? { label, icon, onPress: () => steps.ask(step) }
+      : undefined;
+
+  function footerActions(): Actions {
+    if (allows(QUOTE_MOVES.edit, status))
+      return {
+        secondary: button('withdraw', t('quote.withdraw')),
+        primary: { label: t('common.edit'), onPress: () => openEditor('edit') },
+      };
+    if (RETRACTED_STATES.includes(status) && statusAt(request, now) === 'open')
+      return {
+        primary: { label: t('quote.again'), onPress: () => openEditor() },
+      };
+    return {
+      secondary: button('report', t('problem.title')),
+      primary: button('complete', t('job.complete')),
+    };
   }
 
-  const canQuoteAgain =
-    RETRACTED_STATES.includes(quote.status) &&
-    statusAt(quote.request, now) === 'open';
-  const footer = allows(QUOTE_MOVES.edit, quote.status) ? (
-    <SentActions quote={quote} />
-  ) : (
-    canQuoteAgain && (
-      <ActionButton
-        label={t('quote.again')}
-        onPress={() =>
-          navigation.navigate('QuoteEditor', {
-            requestId: quote.requestId,
-            quoteId,
-          })
-        }
-      />
-    )
+  const footer = footerActions();
+  const visitActions = [
+    button(
+      'findings',
+      t(steps.findings.isStarted ? 'visit.resume' : 'visit.record'),
+      'clipboard-edit-outline',
+    ),
+    button(
+      'schedule',
+      t(visit?.startsAt ? 'visit.reschedule' : 'visit.schedule'),
+    ),
+    button('noShow', t('visit.noShow')),
+    visit?.status === 'no_show'
+      ? button('report', t('visit.reportNoShow'))
+      : undefined,
+  ].filter(action => action !== undefined);
+  const jobTitle = t(
+    isWork(request.kind) ? 'job.title.work' : 'job.title.goods',
   );
 
   return (
-    <ScreenFrame head={head} footer={footer}>
+    <ScreenFrame
+      head={
+        <TopBar title={isWon(status) ? jobTitle : t('quote.title')}>
+          {isWon(status) && (
+            <GlyphButton
+              icon="share-variant-outline"
+              label={t('record.share')}
+              onPress={() => share(writeJobRecord(quote, businessName))}
+            />
+          )}
+        </TopBar>
+      }
+      footer={
+        (footer.primary ?? footer.secondary) && <ButtonPair {...footer} />
+      }
+    >
       <ScrollBody>
         <StaleBanner source={source} />
         <Panel look="summary">
           <QuoteHeading quote={quote} now={now} />
           <Divider />
-          <AmountLine
-            isTotal
-            label={t('common.total')}
-            detail={t('common.taxIncluded')}
-            amount={toCentavos(quote.jobTotalDop)}
-          />
-          {quote.status === 'sent' && (
-            <AmountLine
-              label={t('quote.commissionIfAccepted')}
-              amount={commissionOn(toCentavos(quote.totalDop), quote)}
-            />
-          )}
-          {quote.commissionDop !== null && (
-            <AmountLine
-              label={t('quote.commissionCharged')}
-              amount={toCentavos(quote.commissionDop)}
-            />
-          )}
+          <MoneyGrid quote={quote} />
         </Panel>
+        <OutcomePanels quote={quote} />
+        {report && <ReportPanel report={report} photos={reportPhotos} />}
         {quote.customerContact && (
-          <ContactPanel contact={quote.customerContact} />
+          <ContactPanel
+            contact={quote.customerContact}
+            way={
+              visit && request.fulfilment.length === 1
+                ? null
+                : quote.chosenFulfilment
+            }
+          />
         )}
-        <SectionHead title={t('quote.history')} />
+        {needsPicking(quote) && (
+          <LinkPanel
+            icon="format-list-checks"
+            title={t('picking.title')}
+            detail={t('picking.progress', {
+              picked: picked.size,
+              total: quote.coverage.priced,
+            })}
+            onPress={() =>
+              navigation.navigate('QuoteItems', { quoteId, picking: true })
+            }
+          />
+        )}
+        {visit && (
+          <VisitPanel
+            quote={quote}
+            visit={visit}
+            photos={visitPhotos}
+            now={now}
+            actions={visitActions}
+          />
+        )}
+        <ExtrasSection
+          quote={quote}
+          hasDraft={hasExtraDraft}
+          onPropose={() => openEditor('extra')}
+          onWithdraw={extra => steps.ask('withdrawExtra', extra)}
+        />
+        <SectionHead title={t('job.quoted')}>
+          <OfferChips
+            partial={quote.partial}
+            isDiagnosis={quote.basis === 'diagnosis'}
+          />
+        </SectionHead>
         <Panel>
-          {quote.timeline.map((entry, index) => (
-            <Row key={index} apart>
-              <AppText fill>{t(`event.${entry.type}`)}</AppText>
-              <AppText variant="detail" color="inkFaint">
-                {writeMoment(entry.createdAt)}
-              </AppText>
-            </Row>
-          ))}
+          <BillView
+            bill={billOf(quote)}
+            onSeeAll={() => navigation.navigate('QuoteItems', { quoteId })}
+          />
         </Panel>
+        <TermsPanel quote={quote} />
+        <LinkPanel
+          icon="text-box-outline"
+          title={t('editor.seeRequest')}
+          onPress={() => navigation.navigate('RequestDetail', { requestId })}
+        />
+        <SectionHead title={t('quote.history')} />
+        <TimelinePanel quote={quote} />
       </ScrollBody>
+      <JobQuestions quote={quote} steps={steps} />
+      <ScheduleSheet
+        visible={steps.asked === 'schedule'}
+        now={now}
+        booked={booked.filter(other => other.quote.id !== quoteId)}
+        isSending={steps.schedule.isPending}
+        error={steps.schedule.error}
+        onConfirm={steps.schedule.mutate}
+        onClose={steps.close}
+      />
+      <JobFormSheet
+        visible={steps.asked === 'findings'}
+        form={steps.findings}
+        words={{
+          title: t('visit.findings'),
+          field: t('visit.findingsField'),
+          hint: t('visit.findingsHint'),
+          send: t('visit.sendFindings'),
+        }}
+        onClose={steps.close}
+      />
+      <ReportSheet
+        visible={steps.asked === 'report'}
+        form={steps.report}
+        onClose={steps.close}
+      />
+    </ScreenFrame>
+  );
+}
+
+export function QuoteRecordScreen({ route }: ScreenProps<'QuoteRecord'>) {
+  const { t } = useTranslation();
+  const { quoteId } = route.params;
+  const source = useQuote(quoteId);
+  const quote = source.data;
+  const markRead = useMarkNoticesRead();
+  const seenEvents = useIsFocused() && quote?.timeline.length;
+  useEffect(() => {
+    if (seenEvents) markRead({ quoteId });
+  }, [seenEvents, quoteId, markRead]);
+
+  return quote ? (
+    <RecordView key={quoteId} quote={quote} source={source} />
+  ) : (
+    <ScreenFrame head={<TopBar title={t('quote.title')} />}>
+      <AwaitingView source={source} />
     </ScreenFrame>
   );
 }

@@ -96,7 +96,9 @@ export function RequestDetailScreen({
                 <AppText>{request.description}</AppText>
               </Panel>
             ) : null}
-            <PhotoStrip uris={request.photos.map(photoAddress)} />
+            <PhotoStrip
+              photos={request.photos.map(url => ({ uri: photoAddress(url) }))}
+            />
             {request.items.length > 0 && (
               <SectionHead
                 title={t('common.items', { count: request.items.length })}

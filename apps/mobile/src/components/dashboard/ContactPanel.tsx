@@ -1,7 +1,8 @@
-import { formatPhone, type Contact } from '@cotiza/domain';
+import { formatPhone, type Contact, type Fulfilment } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
 import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Flex';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Panel } from '../ui/Panel';
@@ -10,7 +11,31 @@ import { Panel } from '../ui/Panel';
 const reach = (scheme: 'tel' | 'sms', phone: string) =>
   void Linking.openURL(`${scheme}:${phone}`).catch(() => {});
 
-export function ContactPanel({ contact }: { contact: Contact }) {
+export function CallButton({ contact: { name, phone } }: { contact: Contact }) {
+  const { t } = useTranslation();
+  return (
+    <GlyphButton
+      outlined
+      icon="phone"
+      label={t('quote.call', { name })}
+      onPress={() => reach('tel', phone)}
+    />
+  );
+}
+
+const WAY_GLYPHS = {
+  delivery: 'truck-outline',
+  pickup: 'storefront-outline',
+  onsite: 'map-marker-outline',
+} as const;
+
+export function ContactPanel({
+  contact,
+  way,
+}: {
+  contact: Contact;
+  way: Fulfilment | null;
+}) {
   const { t } = useTranslation();
   const { name, phone, address } = contact;
   return (
@@ -23,12 +48,7 @@ export function ContactPanel({ contact }: { contact: Contact }) {
             {address}
           </AppText>
         </Column>
-        <GlyphButton
-          outlined
-          icon="phone"
-          label={t('quote.call', { name })}
-          onPress={() => reach('tel', phone)}
-        />
+        <CallButton contact={contact} />
         <GlyphButton
           outlined
           icon="message-text-outline"
@@ -36,6 +56,11 @@ export function ContactPanel({ contact }: { contact: Contact }) {
           onPress={() => reach('sms', phone)}
         />
       </Row>
+      {way && (
+        <Row>
+          <Chip icon={WAY_GLYPHS[way]} label={t(`job.chosen.${way}`)} />
+        </Row>
+      )}
     </Panel>
   );
 }

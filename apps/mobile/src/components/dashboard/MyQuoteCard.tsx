@@ -1,7 +1,11 @@
 import { formatDop, type ProviderQuote } from '@cotiza/domain';
+import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { colors } from '../../theme';
+import { isOnlyDiagnosis, jobFacts } from '../../utils/jobs/standing';
 import { AppText } from '../ui/AppText';
-import { Row } from '../ui/Flex';
+import { Chip } from '../ui/Chip';
+import { Column, Row } from '../ui/Flex';
 import { Divider, Panel } from '../ui/Panel';
 import { OfferChips } from './OfferChips';
 import { QuoteHeading } from './QuoteHeading';
@@ -9,18 +13,33 @@ import { QuoteHeading } from './QuoteHeading';
 interface Props {
   quote: ProviderQuote;
   now: Date;
+  hasNews: boolean;
   onPress: () => void;
 }
 
-export function MyQuoteCard({ quote, now, onPress }: Props) {
+export function MyQuoteCard({ quote, now, hasNews, onPress }: Props) {
+  const { t } = useTranslation();
+  const facts = jobFacts(quote);
   return (
-    <Panel look="card" onPress={onPress}>
+    <Panel look="card" onPress={onPress} style={hasNews && sheet.unread}>
       <QuoteHeading quote={quote} now={now} />
+      {facts.length > 0 && (
+        <Column gap="xs">
+          {facts.map(fact => (
+            <AppText key={fact} variant="label" color="inkSoft">
+              {fact}
+            </AppText>
+          ))}
+        </Column>
+      )}
       <Divider />
       <Row wrap>
+        {hasNews && (
+          <Chip tone="amber" icon="bell-ring" label={t('myQuotes.news')} />
+        )}
         <OfferChips
           partial={quote.partial}
-          isDiagnosis={quote.basis === 'diagnosis'}
+          isDiagnosis={isOnlyDiagnosis(quote)}
         />
         <AppText variant="total" style={sheet.total}>
           {formatDop(quote.jobTotalDop)}
@@ -31,5 +50,6 @@ export function MyQuoteCard({ quote, now, onPress }: Props) {
 }
 
 const sheet = StyleSheet.create({
+  unread: { borderColor: colors.amber },
   total: { marginLeft: 'auto' },
 });

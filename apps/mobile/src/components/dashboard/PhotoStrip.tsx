@@ -1,26 +1,38 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Image, StyleSheet } from 'react-native';
+import { ActivityIndicator, Image, StyleSheet } from 'react-native';
 import { colors, radii } from '../../theme';
+import type { RemotePhoto } from '../../utils/jobs/forms';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { Row } from '../ui/Flex';
+import { Glyph } from '../ui/Glyph';
 import { Touchable } from '../ui/Touchable';
 
 /** Thumbnails that open large. */
-export function PhotoStrip({ uris }: { uris: readonly string[] }) {
+export function PhotoStrip({ photos }: { photos: readonly RemotePhoto[] }) {
   const { t } = useTranslation();
   const [opened, setOpened] = useState({ index: 0, visible: false });
-  if (uris.length === 0) return null;
+  if (photos.length === 0) return null;
   const nameOf = (index: number) => t('common.photo', { number: index + 1 });
   return (
     <Row wrap>
-      {uris.map((uri, index) => (
+      {photos.map(({ uri, retry }, index) => (
         <Touchable
           key={index}
-          aria-label={nameOf(index)}
-          onPress={() => setOpened({ index, visible: true })}
+          aria-label={
+            retry ? t('photoTray.reload', { number: index + 1 }) : nameOf(index)
+          }
+          disabled={!uri && !retry}
+          onPress={retry ?? (() => setOpened({ index, visible: true }))}
+          style={sheet.thumbnail}
         >
-          <Image source={{ uri }} style={sheet.thumbnail} />
+          {uri ? (
+            <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+          ) : retry ? (
+            <Glyph name="reload" color="inkSoft" />
+          ) : (
+            <ActivityIndicator color={colors.inkSoft} aria-hidden />
+          )}
         </Touchable>
       ))}
       <BottomSheet
@@ -29,7 +41,7 @@ export function PhotoStrip({ uris }: { uris: readonly string[] }) {
         onClose={() => setOpened({ ...opened, visible: false })}
       >
         <Image
-          source={{ uri: uris[opened.index] }}
+          source={{ uri: photos[opened.index]?.uri }}
           accessibilityLabel={nameOf(opened.index)}
           resizeMode="contain"
           style={sheet.large}
@@ -43,6 +55,9 @@ const sheet = StyleSheet.create({
   thumbnail: {
     width: 72,
     height: 72,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
     borderRadius: radii.row,
     backgroundColor: colors.sectionHead,
   },

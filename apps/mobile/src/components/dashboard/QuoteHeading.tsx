@@ -1,8 +1,10 @@
 import type { ProviderQuote } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { writeAge, writeDay } from '../../utils/dates';
+import { hasVisitToday } from '../../utils/jobs/standing';
 import { writeVehicle } from '../../utils/wording';
 import { AppText } from '../ui/AppText';
+import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Flex';
 import { QuoteStateChip } from './QuoteStateChip';
 
@@ -38,7 +40,11 @@ export function QuoteHeading({
             ? writeVehicle(request.vehicle)
             : t(`kind.${request.kind}`)}
         </AppText>
-        <QuoteStateChip state={quote.status} />
+        {hasVisitToday(quote, now) ? (
+          <Chip tone="blue" label={t('jobFacts.visitToday')} />
+        ) : (
+          <QuoteStateChip state={quote.status} />
+        )}
       </Row>
       <AppText variant="headline" color="red">
         {request.title}

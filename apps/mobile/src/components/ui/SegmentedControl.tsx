@@ -1,12 +1,15 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, TOUCH_SIZE } from '../../theme';
 import { AppText } from './AppText';
+import { CountDot } from './CountDot';
 import { Touchable } from './Touchable';
 
 interface Props<Value extends string> {
   label: string;
   options: readonly Value[];
   labelOf: (value: Value) => string;
+  /** A count on a segment's corner, and the words that speak it. */
+  markOf?: (value: Value) => { count: number; spoken: string } | undefined;
   value: Value;
   onChange: (value: Value) => void;
 }
@@ -15,6 +18,7 @@ export function SegmentedControl<Value extends string>({
   label,
   options,
   labelOf,
+  markOf,
   value,
   onChange,
 }: Props<Value>) {
@@ -25,6 +29,7 @@ export function SegmentedControl<Value extends string>({
           key={option}
           role="radio"
           aria-checked={option === value}
+          accessibilityHint={markOf?.(option)?.spoken}
           onPress={() => onChange(option)}
           style={[sheet.segment, option === value && sheet.thumb]}
         >
@@ -35,6 +40,9 @@ export function SegmentedControl<Value extends string>({
           >
             {labelOf(option)}
           </AppText>
+          <View style={sheet.corner}>
+            <CountDot count={markOf?.(option)?.count ?? 0} />
+          </View>
         </Touchable>
       ))}
     </View>
@@ -56,5 +64,6 @@ const sheet = StyleSheet.create({
     justifyContent: 'center',
     borderRadius: radii.row,
   },
+  corner: { position: 'absolute', top: -6, right: 0, width: TOUCH_SIZE },
   thumb: { backgroundColor: colors.red },
 });

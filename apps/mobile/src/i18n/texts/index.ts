@@ -4,4 +4,5 @@ export * from './common';
 export * from './editor';
 export * from './failures';
 export * from './feed';
+export * from './jobs';
 export * from './quotes';

@@ -104,6 +104,14 @@ export const myQuotes = {
   ],
   discard: ['Descartar', 'Discard'],
   validUntil: ['Válida hasta el {{day}}', 'Valid until {{day}}'],
+  underWay: ['En curso', 'Under way'],
+  news: ['Novedad', 'New'],
+  unread: ['{{count}} sin leer', '{{count}} unread'],
+  overdueVisits: ['Visitas por anotar', 'Visits to record'],
+  visitsOn: ['Visitas · {{day}}', 'Visits · {{day}}'],
+  until: ['a {{hour}}', 'to {{hour}}'],
+  moreVisits_one: ['Ver {{count}} visita más', 'See {{count}} more visit'],
+  moreVisits_other: ['Ver {{count}} visitas más', 'See {{count}} more visits'],
   empty: {
     sent: [
       'No tienes cotizaciones esperando respuesta',

@@ -1,7 +1,11 @@
 import {
   LIMITS,
   type ExtraWork,
+  type Findings,
   type NewExtra,
+  type NewReport,
+  type ProblemReport,
+  type VisitWindow,
   type NewQuote,
   type Page,
   type ProviderQuote,
@@ -29,6 +33,17 @@ export const quotesApi = {
   edit: (id: string, changes: QuoteEdit) =>
     patch<ProviderQuote>(`/quotes/${id}`, changes),
   withdraw: (id: string) => post<ProviderQuote>(`/quotes/${id}/withdraw`),
+  complete: (id: string) => post<ProviderQuote>(`/quotes/${id}/complete`),
+  scheduleVisit: (id: string, window: VisitWindow) =>
+    post<ProviderQuote>(`/quotes/${id}/visit/schedule`, window),
+  finishVisit: (id: string, findings: Findings) =>
+    post<ProviderQuote>(`/quotes/${id}/visit/done`, findings),
+  recordNoShow: (id: string) =>
+    post<ProviderQuote>(`/quotes/${id}/visit/no-show`),
+  report: (report: NewReport, key: string) =>
+    post<ProblemReport>('/reports', report, key),
+  withdrawExtra: (extraId: string) =>
+    post<ExtraWork>(`/extras/${extraId}/withdraw`),
   proposeExtra: (id: string, extra: NewExtra, key: string) =>
     post<ExtraWork>(`/quotes/${id}/extras`, extra, key),
   priceBook: (cursor: string | undefined, latestOnly: boolean) =>

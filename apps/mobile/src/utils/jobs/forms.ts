@@ -1,0 +1,42 @@
+import type { NewReport } from '@cotiza/domain';
+import { Platform } from 'react-native';
+
+export type PhotoSource = 'camera' | 'gallery';
+
+/** A browser's own file picker offers the camera. */
+export const PHOTO_SOURCES: readonly PhotoSource[] =
+  Platform.OS === 'web' ? ['gallery'] : ['camera', 'gallery'];
+
+export interface PhotoTray {
+  photos: readonly { id: string; uri: string }[];
+  most: number;
+  add: (source: PhotoSource) => void;
+  remove: (id: string) => void;
+  isAdding: boolean;
+  error: unknown;
+}
+
+/** A text with photos, kept on the phone until the server has it. */
+export interface JobForm {
+  text: string;
+  setText: (text: string) => void;
+  textError: string | undefined;
+  tray: PhotoTray;
+  isStarted: boolean;
+  submit: () => void;
+  isSending: boolean;
+  error: unknown;
+}
+
+export interface ReportForm extends JobForm {
+  reason: NewReport['reason'] | undefined;
+  setReason: (reason: NewReport['reason']) => void;
+  reasonError: string | undefined;
+}
+
+/** A photo that has to be fetched before it shows. */
+export interface RemotePhoto {
+  uri: string | undefined;
+  /** Set once fetching it has failed. */
+  retry?: () => void;
+}
