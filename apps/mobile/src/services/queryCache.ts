@@ -16,6 +16,7 @@ export const keys = {
   notices: [ACCOUNT, 'notices'],
   wallet: [ACCOUNT, 'wallet'],
   priceBook: [ACCOUNT, 'priceBook'],
+  reports: [ACCOUNT, 'reports'],
   quotes: [ACCOUNT, 'quotes'],
   quoteList: (search: object) => [ACCOUNT, 'quotes', 'list', search],
   quote: (id: string) => [ACCOUNT, 'quotes', id],
