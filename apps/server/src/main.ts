@@ -8,6 +8,7 @@ import { connectGateways } from './gateways/http';
 import { buildApp } from './http/app';
 import { keepRunningJobs } from './jobs/jobs';
 import { relayAnnouncements } from './realtime/relay';
+import { FeedIndex } from './requests/feedIndex';
 import type { Services } from './services';
 import { claimDatabase } from './settings/settings';
 
@@ -46,6 +47,7 @@ export async function startServer(config: Config, print: Print) {
       sms,
       payments,
       announcer: new EventEmitter(),
+      feed: new FeedIndex(db),
     };
     const { app, api, io } = await buildApp(services);
     opened.push(() => app.close());

@@ -4,6 +4,7 @@ import type { Clock } from './gateways/clock';
 import type { PaymentGateway } from './gateways/payments';
 import type { SmsGateway } from './gateways/sms';
 import type { Announcement, Announcer } from './realtime/announcements';
+import type { FeedIndex } from './requests/feedIndex';
 
 /** What use cases run on. main.ts chooses the versions. */
 export interface Services {
@@ -13,6 +14,7 @@ export interface Services {
   sms: SmsGateway;
   payments: PaymentGateway;
   announcer: Announcer;
+  feed: FeedIndex;
 }
 
 /** One database transaction. The embedded database hangs on any query made outside an open one. */
@@ -35,6 +37,7 @@ export async function transact<Result>(
       announce: announcement => announcements.push(announcement),
     }),
   );
+  services.feed.noteCommit();
   for (const announcement of announcements)
     services.announcer.emit('announcement', announcement);
   return result;

@@ -26,7 +26,7 @@ async function countNewRequests(services: Services, providerId: string) {
     limit: LIMITS.pageSize,
   });
   return items.filter(
-    request => new Date(request.createdAt) > provider.noticesReadAt,
+    request => request.postedAtMs > provider.noticesReadAt.getTime(),
   ).length;
 }
 

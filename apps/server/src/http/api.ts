@@ -44,6 +44,9 @@ type Call<Who extends Role, Body, Query, Params> = Extract<
   ): Promise<Result>;
 };
 
+/** A Buffer is an answer that is already serialised. */
+type Sendable<Answer> = Answer | Buffer;
+
 const keyHeader = z.looseObject({
   'idempotency-key': z.string().min(1).max(200).optional(),
 });
@@ -111,7 +114,7 @@ export function createApi(app: FastifyInstance, services: Services) {
       contract: Contract<Body, Query, Params, Answer>,
       handle: (
         call: Call<Who, Body, Query, Params>,
-      ) => NoInfer<Answer> | Promise<NoInfer<Answer>>,
+      ) => Sendable<NoInfer<Answer>> | Promise<Sendable<NoInfer<Answer>>>,
     ) => {
       const [method, url] = route.split(' ') as [Method, string];
       app.route({

@@ -9,12 +9,14 @@ import { withdrawOffersOfLeavers } from '../providers/deletion';
 import { purgeDeletedAccounts } from '../providers/purge';
 import { confirmOverdueJobs } from '../quotes/completion';
 import { expireOverdueQuotes } from '../quotes/expiry';
+import { refreshFeed } from '../requests/feed';
 import { closeOverdueRequests } from '../requests/requests';
 import type { Services } from '../services';
 import { askAboutPendingTopUps } from '../wallet/topUps';
 import { eachOf } from './eachDue';
 
 const DATABASE_JOBS = [
+  refreshFeed,
   expireOverdueQuotes,
   closeOverdueRequests,
   expireOverdueExtras,

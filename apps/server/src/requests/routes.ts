@@ -6,7 +6,7 @@ import {
 } from '@cotiza/domain';
 import type { Api } from '../http/api';
 import { cancelRequest } from '../quotes/undo';
-import { readFeed } from './feed';
+import { feedJson, readFeed } from './feed';
 import { findRequest, postRequest } from './requests';
 import { publicRequestView } from './views';
 
@@ -18,7 +18,11 @@ export function requestRoutes({ anyone, customer, services }: Api) {
       query: feedQuerySchema,
       returns: pageOf(postedRequestSchema),
     },
-    ({ query }) => readFeed(services, query),
+    async ({ query, reply }) => {
+      const page = await readFeed(services, query);
+      reply.type('application/json; charset=utf-8');
+      return feedJson(page);
+    },
   );
 
   anyone(

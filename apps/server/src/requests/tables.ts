@@ -10,6 +10,7 @@ import type {
 import { sql } from 'drizzle-orm';
 import {
   boolean,
+  customType,
   date,
   doublePrecision,
   index,
@@ -19,6 +20,9 @@ import {
   text,
 } from 'drizzle-orm/pg-core';
 import { instant, primaryId, sequence } from '../db/columns';
+
+const transactionId = customType<{ data: string }>({ dataType: () => 'xid8' });
+const thisTransaction = sql`pg_current_xact_id()`;
 
 export const requests = pgTable(
   'requests',
@@ -44,8 +48,14 @@ export const requests = pgTable(
     closesOn: date().notNull(),
     quoteCount: integer().notNull().default(0),
     createdAt: instant().notNull(),
+    /** How each server's feed finds what changed. SQL written by hand must set it too. */
+    changedIn: transactionId()
+      .notNull()
+      .default(thisTransaction)
+      .$onUpdate(() => thisTransaction),
   },
   table => [
+    index().on(table.changedIn),
     index('requests_open')
       .on(table.seq)
       .where(sql`status = 'open'`),
