@@ -121,15 +121,7 @@ test('check 8: an acceptance is announced, shows the contact and charges the com
     requestId: request.id,
     lines: linesFor(request, 12_000),
   });
-  const connected = app.page
-    .waitForEvent('websocket')
-    .then(socket =>
-      socket.waitForEvent('framereceived', ({ payload }) =>
-        payload.startsWith('40'),
-      ),
-    );
-  await app.openAs(winner, 'quotes');
-  await connected;
+  await app.openAs(winner, 'quotes', { live: true });
   await server.accept(quote);
 
   await app.page

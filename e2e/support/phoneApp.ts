@@ -33,15 +33,35 @@ export async function phoneApp(page, server) {
 
     open: (path = '') => page.goto(`${server.url}/app/${path}`),
 
-    /** Opens the app with a session that the API made. */
-    async openAs(provider, path = '') {
+    /** Opens the app with a session that the API made. `live` waits until its socket is connected. */
+    async openAs(provider, path = '', { live = false } = {}) {
       await page.goto(`${server.url}/health`);
       await page.evaluate(
         token => localStorage.setItem('cotiza.session', token),
         provider.token,
       );
+      const connected =
+        live &&
+        page
+          .waitForEvent('websocket')
+          .then(socket =>
+            socket.waitForEvent('framereceived', ({ payload }) =>
+              payload.startsWith('40'),
+            ),
+          );
       await page.goto(`${server.url}/app/${path}`);
+      await connected;
     },
+
+    /** Waits until the phone's storage holds each of these texts. */
+    waitUntilStored: (...texts) =>
+      page.waitForFunction(
+        wanted =>
+          wanted.every(one =>
+            JSON.stringify({ ...localStorage }).includes(one),
+          ),
+        texts,
+      ),
 
     async send() {
       await button('Revisar y enviar').click();

@@ -51,7 +51,7 @@ export function RequestCard({ request, from, now, progress, onPress }: Props) {
         </Column>
       </Row>
       <Divider />
-      <Row wrap>
+      <Row wrap gap="xs">
         {progress && (
           <Chip
             tone={progress === 'quoted' ? 'green' : 'amber'}

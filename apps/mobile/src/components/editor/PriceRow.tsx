@@ -17,7 +17,7 @@ import {
   type RowAnswer,
 } from '../../utils/drafts/draft';
 import { readAmount, readRow } from '../../utils/drafts/reading';
-import { joinFacts, writeQuantity } from '../../utils/wording';
+import { writeQuantity } from '../../utils/wording';
 import { LineChips } from '../dashboard/LineChips';
 import { AmountBox } from '../ui/AmountBox';
 import { AppText } from '../ui/AppText';
@@ -44,22 +44,31 @@ function RowFacts({
   const { priceOf, now } = useEditor();
   const remembered = isUnansweredRow(row) && priceOf(item);
   const age = row.rememberedAt && !row.out && writeAge(row.rememberedAt, now);
+  const facts = [
+    line?.inStock && formatCentavos(lineTotal(item, line)),
+    remembered &&
+      t('editor.before', {
+        price: formatDop(remembered.unitPriceDop),
+        age: writeAge(remembered.pricedAt, now),
+      }),
+    age &&
+      (age === t('time.justNow')
+        ? t('editor.rememberedNow')
+        : t('editor.remembered', { age })),
+  ];
   return (
-    <AppText variant="detail" color="inkFaint">
-      {joinFacts(
-        writeQuantity(item),
-        line?.inStock && formatCentavos(lineTotal(item, line)),
-        remembered &&
-          t('editor.before', {
-            price: formatDop(remembered.unitPriceDop),
-            age: writeAge(remembered.pricedAt, now),
-          }),
-        age &&
-          (age === t('time.justNow')
-            ? t('editor.rememberedNow')
-            : t('editor.remembered', { age })),
+    <Column gap="none" style={sheet.facts}>
+      <AppText variant="label" color="inkSoft">
+        {writeQuantity(item)}
+      </AppText>
+      {facts.map((fact, index) =>
+        fact ? (
+          <AppText key={index} variant="detail" color="inkFaint">
+            {fact}
+          </AppText>
+        ) : null,
       )}
-    </AppText>
+    </Column>
   );
 }
 
@@ -109,11 +118,11 @@ export const PriceRow = memo(function PriceRow({ item, onDetails }: Props) {
 
   return (
     <View style={sheet.row} testID="price-row">
+      <AppText variant="strong" style={sheet.name}>
+        {name}
+      </AppText>
       <Row wrap gap="none" style={sheet.main}>
-        <Column gap="none" style={sheet.words}>
-          <AppText variant="strong">{name}</AppText>
-          <RowFacts item={item} row={row} line={readRow(id, row)} />
-        </Column>
+        <RowFacts item={item} row={row} line={readRow(id, row)} />
         <Row gap="none" style={sheet.controls}>
           {row.out ? (
             <Chip tone="red" label={t('line.notInStock')} />
@@ -153,7 +162,7 @@ export const PriceRow = memo(function PriceRow({ item, onDetails }: Props) {
 
 const sheet = StyleSheet.create({
   row: {
-    gap: space.xs,
+    gap: 2,
     marginBottom: 6,
     paddingVertical: space.sm,
     paddingLeft: space.md,
@@ -161,6 +170,7 @@ const sheet = StyleSheet.create({
     backgroundColor: colors.card,
   },
   main: { justifyContent: 'flex-end', columnGap: space.xs, rowGap: space.xs },
-  words: { flexGrow: 1, flexBasis: 112 },
+  name: { paddingRight: space.md },
+  facts: { flexGrow: 1, flexBasis: 84 },
   controls: { maxWidth: '100%' },
 });

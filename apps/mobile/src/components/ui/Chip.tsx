@@ -40,7 +40,7 @@ const sheet = StyleSheet.create({
   chip: {
     maxWidth: '100%',
     borderRadius: radii.chip,
-    paddingHorizontal: 10,
+    paddingHorizontal: 8,
     paddingVertical: 4,
   },
 });
