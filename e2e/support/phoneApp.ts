@@ -16,7 +16,7 @@ export async function phoneApp(page, server) {
   const field = byRole('textbox');
   const text = words => page.getByText(words).filter({ visible: true });
   const sheet = page.getByRole('dialog');
-  const isApiCall = url => !url.pathname.startsWith('/app/');
+  const isApiCall = url => !url.pathname.startsWith('/app');
 
   return {
     page,

@@ -85,10 +85,19 @@ queryClient.setQueryDefaults(keys.account, {
   persister: copyFirst(accountPersister),
 });
 
-export const refresh = (...queryKeys: (readonly unknown[])[]) => {
-  for (const queryKey of queryKeys)
-    void queryClient.invalidateQueries({ queryKey });
-};
+/** A fetch under way may have left before the change, but on a poor signal cancelling it would show nothing ever. */
+async function fetchAfresh(queryKey: readonly unknown[]) {
+  const joining = { cancelRefetch: false };
+  await queryClient.refetchQueries(
+    { queryKey, fetchStatus: 'fetching' },
+    joining,
+  );
+  await queryClient.invalidateQueries({ queryKey }, joining);
+}
+
+export function refresh(...queryKeys: (readonly unknown[])[]) {
+  for (const queryKey of queryKeys) void fetchAfresh(queryKey);
+}
 
 export async function forgetAccountData() {
   await queryClient.cancelQueries({ queryKey: keys.account });

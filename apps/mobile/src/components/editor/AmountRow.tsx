@@ -29,14 +29,17 @@ export function AmountRow({
   trail,
 }: Props) {
   const { focus } = useEditor();
-  const [visit, setVisit] = useState<'never' | 'now' | 'left'>('never');
+  const [stage, setStage] = useState<'untouched' | 'typing' | 'left'>(
+    'untouched',
+  );
   const attach = useCallback(
     (box: TextInput | null) => focus.attach(id, box),
     [focus, id],
   );
   const isMisread =
     typed?.ok === false &&
-    (visit === 'left' || (visit === 'never' && value !== ''));
+    stage !== 'typing' &&
+    (stage === 'left' || value !== '');
   return (
     <Column gap="xs">
       <Row wrap style={sheet.row}>
@@ -49,8 +52,13 @@ export function AmountRow({
             label={label}
             value={value}
             isWrong={isMisread}
-            onChange={onChange}
-            onFocusChange={focused => setVisit(focused ? 'now' : 'left')}
+            onChange={text => {
+              setStage('typing');
+              onChange(text);
+            }}
+            onFocusChange={focused =>
+              focused ? focus.noticeFocus(id) : setStage('left')
+            }
           />
           {trail}
         </Row>

@@ -93,13 +93,13 @@ export function EditorList() {
       hiddenTarget.current =
         index < 0 && items.some(item => item.id === id) ? id : null;
       if (index >= 0)
-        void list.current?.scrollToIndex({
+        return list.current?.scrollToIndex({
           index,
           viewPosition: REVEAL_POSITION,
         });
-      else if (hiddenTarget.current) showAll();
+      if (hiddenTarget.current) showAll();
     };
-    if (hiddenTarget.current) focus.reveal(hiddenTarget.current);
+    if (hiddenTarget.current) focus.focus(hiddenTarget.current);
   }, [focus, items, shown, showAll]);
 
   const openDetails = useCallback(

@@ -3,7 +3,6 @@ import {
   formatDop,
   lineTotal,
   type ListItem,
-  type PricedLine,
 } from '@cotiza/domain';
 import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -23,6 +22,7 @@ import { AmountBox } from '../ui/AmountBox';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Flex';
+import { Glyph } from '../ui/Glyph';
 import { GlyphButton } from '../ui/GlyphButton';
 import { TypingHelp } from '../ui/TypingHelp';
 
@@ -31,44 +31,26 @@ interface Props {
   onDetails: (item: ListItem) => void;
 }
 
-function RowFacts({
-  item,
-  row,
-  line,
-}: {
-  item: ListItem;
-  row: RowAnswer;
-  line: PricedLine | null;
-}) {
+/** The price on offer for an unanswered row, or the age of the one that filled it. */
+function MemoryHint({ item, row }: { item: ListItem; row: RowAnswer }) {
   const { t } = useTranslation();
   const { priceOf, now } = useEditor();
-  const remembered = isUnansweredRow(row) && priceOf(item);
-  const age = row.rememberedAt && !row.out && writeAge(row.rememberedAt, now);
-  const facts = [
-    line?.inStock && formatCentavos(lineTotal(item, line)),
-    remembered &&
-      t('editor.before', {
-        price: formatDop(remembered.unitPriceDop),
-        age: writeAge(remembered.pricedAt, now),
-      }),
-    age &&
-      (age === t('time.justNow')
-        ? t('editor.rememberedNow')
-        : t('editor.remembered', { age })),
-  ];
+  const remembered = isUnansweredRow(row) ? priceOf(item) : undefined;
+  const pricedAt = remembered?.pricedAt ?? (!row.out && row.rememberedAt);
+  if (!pricedAt) return null;
+  const age = writeAge(pricedAt, now);
   return (
-    <Column gap="none" style={sheet.facts}>
-      <AppText variant="label" color="inkSoft">
-        {writeQuantity(item)}
+    <Row gap="xs">
+      <Glyph name="history" size={14} color="inkFaint" />
+      <AppText variant="detail" color="inkFaint">
+        {remembered
+          ? t('editor.before', {
+              price: formatDop(remembered.unitPriceDop),
+              age,
+            })
+          : age}
       </AppText>
-      {facts.map((fact, index) =>
-        fact ? (
-          <AppText key={index} variant="detail" color="inkFaint">
-            {fact}
-          </AppText>
-        ) : null,
-      )}
-    </Column>
+    </Row>
   );
 }
 
@@ -80,6 +62,7 @@ export const PriceRow = memo(function PriceRow({ item, onDetails }: Props) {
   // "1," is on its way to "1,200", so a mistake shows only once the user moves on.
   const [typingIn, setTypingIn] = useState<string | null>(null);
   const typed = row.out ? null : readAmount(row.price);
+  const line = readRow(id, row);
   const isMisread = typed?.ok === false && typingIn !== id;
   const attach = useCallback(
     (box: TextInput | null) => focus.attach(id, box),
@@ -118,11 +101,21 @@ export const PriceRow = memo(function PriceRow({ item, onDetails }: Props) {
 
   return (
     <View style={sheet.row} testID="price-row">
-      <AppText variant="strong" style={sheet.name}>
-        {name}
-      </AppText>
+      <Row apart wrap gap="none" style={sheet.name}>
+        <AppText variant="strong">{name}</AppText>
+        <MemoryHint item={item} row={row} />
+      </Row>
       <Row wrap gap="none" style={sheet.main}>
-        <RowFacts item={item} row={row} line={readRow(id, row)} />
+        <Column gap="none" style={sheet.facts}>
+          <AppText variant="label" color="inkSoft">
+            {writeQuantity(item)}
+          </AppText>
+          {line?.inStock && (
+            <AppText variant="detail" color="inkFaint">
+              {formatCentavos(lineTotal(item, line))}
+            </AppText>
+          )}
+        </Column>
         <Row gap="none" style={sheet.controls}>
           {row.out ? (
             <Chip tone="red" label={t('line.notInStock')} />
@@ -134,11 +127,14 @@ export const PriceRow = memo(function PriceRow({ item, onDetails }: Props) {
               label={t('editor.priceOf', { name })}
               value={row.price}
               isWrong={isMisread}
-              onChange={type}
+              onChange={price => {
+                setTypingIn(id);
+                type(price);
+              }}
               onNext={next}
               onFocusChange={focused => {
-                if (focused) focus.current = id;
-                setTypingIn(focused ? id : null);
+                if (focused) focus.noticeFocus(id);
+                else setTypingIn(null);
               }}
             />
           )}
@@ -170,7 +166,7 @@ const sheet = StyleSheet.create({
     backgroundColor: colors.card,
   },
   main: { justifyContent: 'flex-end', columnGap: space.xs, rowGap: space.xs },
-  name: { paddingRight: space.md },
+  name: { columnGap: space.sm, paddingRight: space.md },
   facts: { flexGrow: 1, flexBasis: 84 },
   controls: { maxWidth: '100%' },
 });

@@ -3,6 +3,7 @@ import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
 import { colors, radii, space, TOUCH_SIZE, typography } from '../../theme';
+import { selectOnFocus } from './selectOnFocus';
 
 interface Props {
   label: string;
@@ -34,10 +35,10 @@ export function AmountBox({
 
   function changeFocus(isFocused: boolean) {
     setFocused(isFocused);
-    onFocusChange?.(isFocused);
     const typed = parseAmount(value);
     if (!isFocused && typed.ok && formatAmount(typed.value) !== value)
       onChange(formatAmount(typed.value));
+    onFocusChange?.(isFocused);
   }
 
   return (
@@ -47,7 +48,7 @@ export function AmountBox({
       aria-invalid={isWrong}
       value={value}
       onChangeText={onChange}
-      onFocus={() => changeFocus(true)}
+      {...selectOnFocus(() => changeFocus(true))}
       onBlur={() => changeFocus(false)}
       onSubmitEditing={onNext}
       inputMode="decimal"
@@ -56,7 +57,6 @@ export function AmountBox({
       inputAccessoryViewButtonLabel={t(onNext ? 'editor.next' : 'editor.done')}
       // react-native-web does not know submitBehavior, which replaces this.
       blurOnSubmit={!onNext}
-      selectTextOnFocus
       autoComplete="off"
       maxLength={40}
       placeholder="RD$"

@@ -4,8 +4,9 @@ import { colors, radii, space, typography } from '../../theme';
 import { AppText } from './AppText';
 import { Column } from './Flex';
 import { FieldError } from './FieldError';
+import { selectOnFocus } from './selectOnFocus';
 
-interface Props extends Omit<TextInputProps, 'style'> {
+interface Props extends Omit<TextInputProps, 'style' | 'onFocus'> {
   label: string;
   value: string;
   error?: string;
@@ -18,11 +19,12 @@ export function TextField({
   label,
   error,
   hint,
-  onFocus,
+  selectTextOnFocus,
   onBlur,
   ...input
 }: Props) {
   const [focused, setFocused] = useState(false);
+  const markFocused = () => setFocused(true);
   const floats = focused || input.value !== '';
   return (
     <Column gap="xs" style={sheet.field}>
@@ -32,10 +34,9 @@ export function TextField({
         aria-invalid={Boolean(error)}
         placeholder={floats ? input.placeholder : label}
         placeholderTextColor={colors.inkFaint}
-        onFocus={event => {
-          setFocused(true);
-          onFocus?.(event);
-        }}
+        {...(selectTextOnFocus
+          ? selectOnFocus(markFocused)
+          : { onFocus: markFocused })}
         onBlur={event => {
           setFocused(false);
           onBlur?.(event);

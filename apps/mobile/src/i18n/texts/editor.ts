@@ -19,8 +19,6 @@ export const editor = {
   markIn: ['Sí tengo {{name}}', '{{name}} is in stock'],
   moreOn: ['Más opciones de {{name}}', 'More options for {{name}}'],
   before: ['antes {{price}}, {{age}}', 'was {{price}}, {{age}}'],
-  remembered: ['precio de {{age}}', 'priced {{age}}'],
-  rememberedNow: ['precio de ahora mismo', 'priced just now'],
   canFill_one: ['Recordamos {{count}} precio', 'We remember {{count}} price'],
   canFill_other: [
     'Recordamos {{count}} precios',

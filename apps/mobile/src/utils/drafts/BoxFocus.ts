@@ -5,7 +5,7 @@ export class BoxFocus {
   /** The box that had the focus last. */
   current: string | null = null;
   /** Set by the list: brings a row into view, clear of the keyboard. */
-  reveal: (id: string) => void = () => {};
+  reveal: (id: string) => Promise<void> | void = () => {};
   /** Set by the list: the ids of the rows that it shows, in order. */
   order: readonly string[] = [];
 
@@ -20,10 +20,17 @@ export class BoxFocus {
     return () => void (this.boxes.get(id) === box && this.boxes.delete(id));
   }
 
+  /** A box got the focus, perhaps by a tap, which outranks a move that is still under way. */
+  noticeFocus(id: string) {
+    this.current = id;
+    if (this.awaited !== id) this.awaited = null;
+  }
+
+  /** The list may draw the row more than once on its way there, so the box is awaited until it arrives. */
   focus(id: string) {
     this.awaited = id;
     this.take(id);
-    this.reveal(id);
+    void Promise.resolve(this.reveal(id)).then(() => this.take(id, true));
   }
 
   /** Goes to the next row that wants an answer, round to the top if need be, or puts the keypad away. */
@@ -34,13 +41,16 @@ export class BoxFocus {
       ...this.order.slice(0, Math.max(at, 0)),
     ].find(wantsAnswer);
     if (next) this.focus(next);
-    else this.boxes.get(fromId)?.blur();
+    else {
+      this.awaited = null;
+      this.boxes.get(fromId)?.blur();
+    }
   }
 
-  private take(id: string) {
+  private take(id: string, hasArrived = false) {
     const box = this.boxes.get(id);
     if (!box || this.awaited !== id) return;
-    this.awaited = null;
+    if (hasArrived) this.awaited = null;
     box.focus();
   }
 }
