@@ -18,7 +18,6 @@ async function chooseGateways(config: Config, db: Database, print: Print) {
   if (config.APP_MODE === 'production')
     return { ...connectGateways(config), standIns: null };
   const standIns = await createStandIns(db, print);
-<<<<<<< Updated upstream
   return { ...standIns, standIns };
 }
 
@@ -51,7 +50,10 @@ export async function startServer(config: Config, print: Print) {
     };
     const { app, api, io } = await buildApp(services);
     opened.push(() => app.close());
-    if (standIns) demoRoutes(app, api, standIns);
+    if (standIns) {
+      demoRoutes(app, api, standIns);
+      await topUpSamples(services);
+    }
     if (pool)
       await relayAnnouncements(io, pool, services.announcer, err =>
         app.log.warn({ err }, 'the other servers could not be reached'),
@@ -73,30 +75,4 @@ export async function startServer(config: Config, print: Print) {
     await stop();
     throw error;
   }
-=======
-  const { clock, sms, payments } = standIns;
-  const services: Services = {
-    config,
-    db,
-    clock,
-    sms,
-    payments,
-    announcer: new EventEmitter(),
-  };
-  const { app, api } = await buildApp(services);
-  demoRoutes(app, api, standIns);
-  await topUpSamples(services);
-
-  const url = await app.listen({ port: config.PORT, host: config.HOST });
-  const stopJobs = keepRunningJobs(services, err =>
-    app.log.error({ err }, 'a job failed'),
-  );
-
-  async function stop() {
-    await app.close();
-    await stopJobs();
-    await database.close();
-  }
-  return { url, services, stop };
->>>>>>> Stashed changes
 }
