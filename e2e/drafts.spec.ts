@@ -33,9 +33,9 @@ test('a draft survives a reload in the middle of typing, is listed, and can be d
   const request = await post();
   await app.open(`requests/${request.id}/quote`);
   await app.field('Nota para el cliente').fill('Entrega el lunes');
-  await app.price('Cemento gris').pressSequentially('1,2');
+  await app.price('Cemento gris').pressSequentially('1,25');
   await app.page.reload();
-  await expect(app.price('Cemento gris')).toHaveValue('1,2');
+  await expect(app.price('Cemento gris')).toHaveValue('1.25');
   await expect(app.field('Nota para el cliente')).toHaveValue(
     'Entrega el lunes',
   );

@@ -32,13 +32,19 @@ export function AmountBox({
   const { t } = useTranslation();
   const { fontScale } = useWindowDimensions();
   const [focused, setFocused] = useState(false);
+  const [isTyping, setTyping] = useState(false);
+  const typed = isTyping ? null : parseAmount(value);
+  const shown = typed?.ok ? formatAmount(typed.value) : value;
 
   function changeFocus(isFocused: boolean) {
     setFocused(isFocused);
-    const typed = parseAmount(value);
-    if (!isFocused && typed.ok && formatAmount(typed.value) !== value)
-      onChange(formatAmount(typed.value));
+    setTyping(false);
     onFocusChange?.(isFocused);
+  }
+
+  function type(text: string) {
+    setTyping(true);
+    onChange(text);
   }
 
   return (
@@ -46,8 +52,8 @@ export function AmountBox({
       ref={ref}
       aria-label={label}
       aria-invalid={isWrong}
-      value={value}
-      onChangeText={onChange}
+      value={shown}
+      onChangeText={type}
       {...selectOnFocus(() => changeFocus(true))}
       onBlur={() => changeFocus(false)}
       onSubmitEditing={onNext}
@@ -67,7 +73,7 @@ export function AmountBox({
           width:
             Math.max(
               BASE_WIDTH,
-              Math.min(value.length, 14) * CHARACTER_WIDTH + space.lg,
+              Math.min(shown.length, 14) * CHARACTER_WIDTH + space.lg,
             ) * fontScale,
         },
         (focused || isWrong) && sheet.marked,
