@@ -90,6 +90,27 @@ test('a diagnosis leads to a visit, an approved repair and a rating', async () =
   });
 });
 
+test('ids in capitals and blank filters mean what their plain forms do', async () => {
+  const request = await server.postRequest({}, REPAIR);
+  const shop = await server.signUp({ requestId: request.id });
+  const quote = await shop.post('/quotes', {
+    requestId: request.id.toUpperCase(),
+    labourDop: 500,
+  });
+  expect((await shop.get('/quotes?status=&requestId=')).items).toEqual([quote]);
+
+  await server.accept(quote);
+  const extra = await shop.post(`/quotes/${quote.id}/extras`, {
+    title: 'Ajuste',
+    labourDop: 100,
+  });
+  expect(
+    await server.customer.post(
+      `/customer/extras/${extra.id.toUpperCase()}/approve`,
+    ),
+  ).toMatchObject({ status: 'approved' });
+});
+
 test('the OpenAPI document is generated from the routes', async () => {
   const { paths } = await server.anyone.get('/openapi.json');
   expect(paths['/quotes'].post.security).toEqual([{ provider: [] }]);

@@ -7,7 +7,7 @@ const SEPARATORS = /[\s().\-/\u200b-\u200f\u2010-\u2015\u202a-\u202e]/g;
 /** A Dominican number, however it is typed, as E.164. */
 export function parsePhone(text: string): TypedPhone {
   const compact = text.normalize('NFKC').replace(SEPARATORS, '');
-  const national = compact.match(/^(?:\+1|001|1)?(8[024]9\d{7})$/)?.[1];
+  const national = compact.match(/^(?:\+1?|001|1)?(8[024]9\d{7})$/)?.[1];
   if (national) return { ok: true, phone: `+1${national}` };
   const isForeign =
     /^\+?\d{10,15}$/.test(compact) && !/^\+?1?8[024]9/.test(compact);

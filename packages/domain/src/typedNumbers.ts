@@ -29,7 +29,8 @@ const refuse = (problem: TypingProblem): TypedNumber => ({
 
 function tidy(text: string) {
   return text
-    .replace(/[¼-¾⅐-⅞]/, ' $&') // Or 1½ would normalise to 11/2.
+    .replace(/[¼-¾⅐-⅞]|[⁰¹²³⁴-⁹]+[/⁄]/, ' $&') // Or 1½ would normalise to 11/2.
+    .replace(/\d(?=[⁰¹²³⁴-⁹])/, '$&^') // Or a flyer's 450⁵⁰ would be read as 45,050.
     .normalize('NFKC')
     .replace(INVISIBLE, '')
     .replace('⁄', '/')

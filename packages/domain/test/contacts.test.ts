@@ -33,6 +33,7 @@ test.each([
   '1-829-555-0123',
   '829 555 0123',
   '+18295550123',
+  '+829 555 0123',
   '\u202a+1 (829) 555‑0123\u202c',
 ])('%s is the same number', text => {
   expect(parsePhone(text)).toEqual({ ok: true, phone: '+18295550123' });

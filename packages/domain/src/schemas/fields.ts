@@ -17,7 +17,8 @@ export const textField = (max: number, min = 0) =>
     .max(max)
     .refine(text => STORABLE.test(text), 'bad_characters');
 
-export const idField = z.uuid();
+// Some platforms print UUIDs in capitals, and ids are compared as text.
+export const idField = z.uuid().toLowerCase();
 export const itemIdField = textField(64, 1);
 export const dayField = z.iso.date();
 export const instantField = z.iso.datetime();

@@ -146,7 +146,7 @@ export type CustomerQuote = z.infer<typeof customerQuoteSchema>;
 
 export const quoteListQuerySchema = pageQuery.extend({
   status: commaList(z.enum(QUOTE_STATES)),
-  requestId: idField.optional(),
+  requestId: idField.or(z.literal('')).optional(),
   visit: z
     .enum(['scheduled'])
     .optional()
