@@ -1,6 +1,5 @@
 import { QueryClientProvider } from '@tanstack/react-query';
 import { StatusBar } from 'expo-status-bar';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider as StoreProvider } from 'react-redux';
 import { RealtimeBridge } from './src/context/RealtimeBridge';
@@ -14,21 +13,19 @@ export function App() {
   const started = useStartUp();
   if (!started) return null;
   return (
-    <GestureHandlerRootView>
-      <SafeAreaProvider>
-        <StoreProvider store={started.store}>
-          <QueryClientProvider client={queryClient}>
-            <SessionProvider storedToken={started.token}>
-              <ToastProvider>
-                <StatusBar style="dark" />
-                <AppNavigator>
-                  <RealtimeBridge />
-                </AppNavigator>
-              </ToastProvider>
-            </SessionProvider>
-          </QueryClientProvider>
-        </StoreProvider>
-      </SafeAreaProvider>
-    </GestureHandlerRootView>
+    <SafeAreaProvider>
+      <StoreProvider store={started.store}>
+        <QueryClientProvider client={queryClient}>
+          <SessionProvider storedToken={started.token}>
+            <ToastProvider>
+              <StatusBar style="dark" />
+              <AppNavigator>
+                <RealtimeBridge />
+              </AppNavigator>
+            </ToastProvider>
+          </SessionProvider>
+        </QueryClientProvider>
+      </StoreProvider>
+    </SafeAreaProvider>
   );
 }

@@ -1,6 +1,31 @@
 import type { ExpoConfig } from 'expo/config';
 
-const googleMapsKey = process.env.GOOGLE_MAPS_API_KEY as string | undefined;
+const { GOOGLE_MAPS_API_KEY, WEB_BASE_PATH } = process.env as Record<
+  string,
+  string | undefined
+>;
+
+const APP_ID = 'com.cotiza.negocios';
+const BRAND_RED = '#e5383b';
+
+const PERMISSION_TEXTS = {
+  es: {
+    NSLocationWhenInUseUsageDescription:
+      'Usamos tu ubicación para mostrarte las solicitudes cercanas y ubicar tu negocio en el mapa.',
+    NSCameraUsageDescription:
+      'Usamos la cámara para las fotos de una visita o de un problema que reportas.',
+    NSPhotoLibraryUsageDescription:
+      'Elige las fotos de una visita o de un problema que reportas.',
+  },
+  en: {
+    NSLocationWhenInUseUsageDescription:
+      'We use your location to show requests near you and to place your business on the map.',
+    NSCameraUsageDescription:
+      'We use the camera for photos of a visit, or of a problem that you report.',
+    NSPhotoLibraryUsageDescription:
+      'Choose the photos of a visit, or of a problem that you report.',
+  },
+};
 
 const config: ExpoConfig = {
   name: 'Cotiza',
@@ -9,9 +34,62 @@ const config: ExpoConfig = {
   scheme: 'cotiza',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
-  web: { bundler: 'metro', output: 'single', lang: 'es' },
-  experiments: { baseUrl: '/app' },
-  extra: { hasGoogleMapsKey: Boolean(googleMapsKey) },
+  icon: './assets/icon.png',
+  locales: {
+    es: { ios: PERMISSION_TEXTS.es },
+    en: { ios: PERMISSION_TEXTS.en },
+  },
+  ios: {
+    bundleIdentifier: APP_ID,
+    config: { usesNonExemptEncryption: false },
+    infoPlist: { CFBundleDevelopmentRegion: 'es', ...PERMISSION_TEXTS.es },
+  },
+  android: {
+    package: APP_ID,
+    // What the phone stores includes the session and customers' addresses.
+    allowBackup: false,
+    adaptiveIcon: {
+      foregroundImage: './assets/mark.png',
+      monochromeImage: './assets/mark.png',
+      backgroundColor: BRAND_RED,
+    },
+    // Expo's template and libraries ask for these, and nothing here uses them.
+    blockedPermissions: [
+      'READ_EXTERNAL_STORAGE',
+      'WRITE_EXTERNAL_STORAGE',
+      'SYSTEM_ALERT_WINDOW',
+      'ACCESS_WIFI_STATE',
+    ].map(name => `android.permission.${name}`),
+  },
+  web: {
+    bundler: 'metro',
+    output: 'single',
+    lang: 'es',
+    favicon: './assets/favicon.png',
+  },
+  plugins: [
+    [
+      'expo-location',
+      {
+        locationAlwaysAndWhenInUsePermission: false,
+        locationAlwaysPermission: false,
+        motionUsagePermission: false,
+      },
+    ],
+    ['expo-secure-store', { faceIDPermission: false }],
+    [
+      'expo-splash-screen',
+      {
+        image: './assets/mark.png',
+        imageWidth: 240,
+        backgroundColor: BRAND_RED,
+      },
+    ],
+    ['react-native-maps', { androidGoogleMapsApiKey: GOOGLE_MAPS_API_KEY }],
+  ],
+  // Set for the web build alone: Expo would put it in the path of a phone's fonts too.
+  experiments: { baseUrl: WEB_BASE_PATH },
+  extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
 export default config;

@@ -15,7 +15,7 @@ export const root = fileURLToPath(new URL('../..', import.meta.url));
 export const appFolder = join(root, 'apps/mobile');
 export const webBuild = join(appFolder, 'dist/web');
 
-export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 export function fail(message) {
   console.error(`\n${message}`);
@@ -96,9 +96,25 @@ export function install() {
   );
 }
 
+/** A phone's bundle needs a server address; unless one is set, it gets one that leads nowhere. */
+export function exportApp(
+  platforms,
+  folder,
+  { flags = [], env, cwd = appFolder } = {},
+) {
+  const EXPO_PUBLIC_API_URL =
+    process.env.EXPO_PUBLIC_API_URL ?? 'https://cotiza.invalid';
+  const targets = platforms.flatMap(platform => ['--platform', platform]);
+  run('npx', ['expo', 'export', ...targets, '--output-dir', folder, ...flags], {
+    cwd,
+    env: { ...EXPO_ENV, EXPO_PUBLIC_API_URL, ...env },
+  });
+}
+
 export function buildWebApp() {
   const inApp = [
     'src',
+    'assets',
     'App.tsx',
     'index.ts',
     'app.config.ts',
@@ -111,11 +127,7 @@ export function buildWebApp() {
   );
   whenChanged(inputs, join(webBuild, '.built-from'), () => {
     console.log('Building the app for the browser (about a minute)…');
-    run(
-      'npx',
-      ['expo', 'export', '--platform', 'web', '--output-dir', 'dist/web'],
-      { cwd: appFolder, env: EXPO_ENV },
-    );
+    exportApp(['web'], 'dist/web', { env: { WEB_BASE_PATH: '/app' } });
   });
 }
 

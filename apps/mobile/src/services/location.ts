@@ -1,24 +1,30 @@
-import type { GeoPoint } from '@cotiza/domain';
+import { HOUR_MS, type GeoPoint } from '@cotiza/domain';
 import * as Location from 'expo-location';
 
 const PATIENCE_MS = 12_000;
 
-async function askPhone(): Promise<GeoPoint | null> {
+/** Indoors or with no data a new fix may never come, and the phone's last one serves. */
+async function bestFix() {
   // On the web, a fix comes from the browser's cache unless `maximumAge` is 0.
   const options = { accuracy: Location.Accuracy.Balanced, maximumAge: 0 };
-  const { coords } = await Location.getCurrentPositionAsync(options);
-  return { lat: coords.latitude, lng: coords.longitude };
+  let timer: ReturnType<typeof setTimeout> | undefined;
+  const fix = await Promise.race([
+    Location.getCurrentPositionAsync(options).catch(() => null),
+    new Promise<null>(resolve => {
+      timer = setTimeout(resolve, PATIENCE_MS, null);
+    }),
+  ]);
+  clearTimeout(timer);
+  return fix ?? Location.getLastKnownPositionAsync({ maxAge: HOUR_MS });
 }
 
-/** Null when the permission is refused, location is off, or no fix comes in time. */
-export async function locateDevice() {
+/** Null when the permission is refused, location is off, or the phone has no fix. */
+export async function locateDevice(): Promise<GeoPoint | null> {
   try {
     if (!(await Location.requestForegroundPermissionsAsync()).granted)
       return null;
-    return await Promise.race([
-      askPhone(),
-      new Promise<null>(resolve => setTimeout(resolve, PATIENCE_MS, null)),
-    ]);
+    const fix = await bestFix();
+    return fix && { lat: fix.coords.latitude, lng: fix.coords.longitude };
   } catch {
     return null;
   }

@@ -1,4 +1,5 @@
 import type { SocketEvents } from '@cotiza/domain';
+import { focusManager, onlineManager } from '@tanstack/react-query';
 import { io, type Socket } from 'socket.io-client';
 import { SERVER_URL } from './serverUrl';
 
@@ -19,7 +20,17 @@ export function openSocket(token: string) {
     if (!socket.active && message !== 'unauthorized')
       retry = setTimeout(() => socket.connect(), RETRY_REFUSED_MS);
   });
+  // When the app or the signal comes back, what is left of the backoff is not worth waiting for.
+  const reconnectNow = (isBack: boolean) => {
+    if (isBack && socket.active && !socket.connected)
+      socket.disconnect().connect();
+  };
+  const unsubscribes = [
+    focusManager.subscribe(reconnectNow),
+    onlineManager.subscribe(reconnectNow),
+  ];
   function close() {
+    unsubscribes.forEach(unsubscribe => unsubscribe());
     clearTimeout(retry);
     socket.removeAllListeners().disconnect();
   }

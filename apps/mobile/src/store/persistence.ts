@@ -11,8 +11,12 @@ export async function readStoredState<State extends Slices>(
   const state: Slices = { ...initial };
   for (const [key, json] of await area.entries()) {
     const [slice = '', entry = ''] = key.split('/');
-    if (slice in state)
+    if (!(slice in state)) continue;
+    try {
       state[slice] = { ...state[slice], [entry]: JSON.parse(json) as unknown };
+    } catch {
+      // One damaged entry must not keep the app on its splash screen for good.
+    }
   }
   return state as State;
 }

@@ -4,6 +4,7 @@ import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
 import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
 import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
 
+/** Loaded at start, which Expo Go can do too. package.json keeps the icon font from being linked in a second time. */
 export const FONTS = {
   Inter_400Regular,
   Inter_500Medium,

@@ -1,7 +1,6 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { RefreshControl, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, space } from '../../theme';
 import { Column } from '../ui/Flex';
 import {
@@ -10,6 +9,7 @@ import {
   StaleBanner,
   type Loadable,
 } from './LoadStates';
+import { useBottomInset } from './useBottomInset';
 
 interface Props<Item> {
   /** From `usePages`. */
@@ -31,7 +31,7 @@ export function PagedList<Item extends { id: string }>({
   empty,
   header,
 }: Props<Item>) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   const [isPulled, setPulled] = useState(false);
 
   function pull() {
@@ -73,7 +73,7 @@ export function PagedList<Item extends { id: string }>({
       }
       contentContainerStyle={{
         padding: space.lg,
-        paddingBottom: space.lg + insets.bottom,
+        paddingBottom: space.lg + bottomInset,
       }}
     />
   );

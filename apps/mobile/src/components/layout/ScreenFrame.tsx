@@ -1,12 +1,14 @@
 import type { ReactNode } from 'react';
 import {
   KeyboardAvoidingView,
+  Platform,
   ScrollView,
   StyleSheet,
   View,
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '../../theme';
+import { useBottomInset } from './useBottomInset';
 
 interface Props {
   /** A TopBar or a TabHead. */
@@ -20,9 +22,13 @@ interface Props {
 
 export function ScreenFrame({ head, footer, plain, children }: Props) {
   const insets = useSafeAreaInsets();
+  const footerPadding = Math.max(useBottomInset(), space.md);
   return (
+    // Edge to edge, Android does not shrink the window for the keyboard any more than iOS does.
     <KeyboardAvoidingView
       behavior="padding"
+      // The keyboard covers the home bar, so the room left for that goes behind it.
+      keyboardVerticalOffset={footer ? space.md - footerPadding : 0}
       style={[sheet.screen, plain && sheet.white]}
     >
       <View style={[sheet.white, { paddingTop: insets.top }]}>
@@ -32,12 +38,7 @@ export function ScreenFrame({ head, footer, plain, children }: Props) {
         {children}
       </View>
       {footer ? (
-        <View
-          style={[
-            sheet.footer,
-            { paddingBottom: Math.max(insets.bottom, space.md) },
-          ]}
-        >
+        <View style={[sheet.footer, { paddingBottom: footerPadding }]}>
           <View style={[sheet.footerContent, column]}>{footer}</View>
         </View>
       ) : null}
@@ -47,14 +48,16 @@ export function ScreenFrame({ head, footer, plain, children }: Props) {
 
 /** The scrolling body of a screen that is not a long list. */
 export function ScrollBody({ children }: { children: ReactNode }) {
-  const insets = useSafeAreaInsets();
+  const bottomInset = useBottomInset();
   return (
     <ScrollView
+      // iOS's number pads have no key that puts them away.
+      keyboardDismissMode={Platform.OS === 'ios' ? 'on-drag' : 'none'}
       keyboardShouldPersistTaps="handled"
       focusable
       contentContainerStyle={[
         sheet.content,
-        { paddingBottom: space.lg + insets.bottom },
+        { paddingBottom: space.lg + bottomInset },
       ]}
     >
       {children}

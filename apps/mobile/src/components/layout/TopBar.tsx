@@ -1,7 +1,7 @@
-import { useNavigation } from '@react-navigation/native';
-import type { ReactNode } from 'react';
+import { useFocusEffect, useNavigation } from '@react-navigation/native';
+import { useCallback, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { BackHandler, Platform, StyleSheet, View } from 'react-native';
 import { space, TOUCH_SIZE } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
@@ -9,7 +9,7 @@ import { GlyphButton } from '../ui/GlyphButton';
 
 interface Props {
   title: string;
-  /** In place of leaving the screen. */
+  /** In place of leaving the screen, also for Android's back button. */
   onBack?: () => void;
   /** One icon button, at the right. */
   children?: ReactNode;
@@ -18,6 +18,16 @@ interface Props {
 export function TopBar({ title, onBack, children }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  useFocusEffect(
+    useCallback(() => {
+      if (!onBack || Platform.OS !== 'android') return;
+      const listener = BackHandler.addEventListener('hardwareBackPress', () => {
+        onBack();
+        return true;
+      });
+      return () => listener.remove();
+    }, [onBack]),
+  );
   return (
     <Row gap="xs" style={sheet.bar}>
       <GlyphButton

@@ -1,5 +1,6 @@
 import { nearestPlace } from '@cotiza/domain';
 import Constants from 'expo-constants';
+import { useEffect, useRef } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Platform, StyleSheet, View } from 'react-native';
 import MapView, { Circle, Marker } from 'react-native-maps';
@@ -13,21 +14,30 @@ const hasTiles =
   Constants.expoConfig?.extra?.hasGoogleMapsKey === true;
 const SPAN_DEGREES = 0.03;
 
-export function AreaMap({ point, onMove }: MapProps) {
+function TiledMap({ point, onMove }: MapProps) {
   const { t } = useTranslation();
-  if (!hasTiles) return <DrawnMap point={point} onMove={onMove} />;
+  const map = useRef<MapView>(null);
+  // Only the centre follows the pin: setting `region` would undo the user's zoom at every tap.
+  useEffect(() => {
+    map.current?.animateCamera({
+      center: { latitude: point.lat, longitude: point.lng },
+    });
+  }, [point.lat, point.lng]);
   const centre = { latitude: point.lat, longitude: point.lng };
   return (
     <View style={sheet.frame}>
       <MapView
+        ref={map}
         style={StyleSheet.absoluteFill}
         aria-label={t('places.map', { place: nearestPlace(point).name })}
-        region={{
+        initialRegion={{
           ...centre,
           latitudeDelta: SPAN_DEGREES,
           longitudeDelta: SPAN_DEGREES,
         }}
         scrollEnabled={Boolean(onMove)}
+        rotateEnabled={false}
+        pitchEnabled={false}
         toolbarEnabled={false}
         onPress={({ nativeEvent: { coordinate } }) =>
           onMove?.({ lat: coordinate.latitude, lng: coordinate.longitude })
@@ -47,6 +57,8 @@ export function AreaMap({ point, onMove }: MapProps) {
     </View>
   );
 }
+
+export const AreaMap = hasTiles ? TiledMap : DrawnMap;
 
 const sheet = StyleSheet.create({
   frame: {

@@ -1,5 +1,10 @@
-import type { ReactNode } from 'react';
-import { KeyboardAvoidingView, Platform, StyleSheet } from 'react-native';
+import { useEffect, useState, type ReactNode } from 'react';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+} from 'react-native';
 import Modal from 'react-native-modal';
 
 interface Props {
@@ -7,20 +12,53 @@ interface Props {
   label: string;
   onClose: () => void;
   place: 'bottom' | 'centre';
+  /** How much of the content's foot the keyboard may cover. */
+  spareFoot?: number;
   children: ReactNode;
 }
 
 const MOTION_MS = 180;
+const GONE_AFTER_MS = MOTION_MS + 200;
+
+let lastOneGoneAt = 0;
+
+/** iOS never shows a modal that is asked for while another is leaving, so there it waits its turn. */
+function useTurn(isWanted: boolean) {
+  const [hasTurn, setHasTurn] = useState(false);
+  useEffect(() => {
+    if (!isWanted || Platform.OS !== 'ios') return;
+    const wait = setTimeout(setHasTurn, lastOneGoneAt - Date.now(), true);
+    return () => {
+      clearTimeout(wait);
+      setHasTurn(false);
+      lastOneGoneAt = Date.now() + GONE_AFTER_MS;
+    };
+  }, [isWanted]);
+  return isWanted && (hasTurn || Platform.OS !== 'ios');
+}
 
 /** The one use of react-native-modal. Android's back button and a tap outside both close it. */
-export function Backdrop({ visible, label, onClose, place, children }: Props) {
+export function Backdrop({
+  visible,
+  label,
+  onClose,
+  place,
+  spareFoot = 0,
+  children,
+}: Props) {
   const isSheet = place === 'bottom';
+  const isShown = useTurn(visible);
+  // KeyboardAvoidingView does not notice a keyboard that was up before it.
+  useEffect(() => {
+    if (visible && Keyboard.isVisible()) Keyboard.dismiss();
+  }, [visible]);
   return (
     <Modal
-      isVisible={visible}
+      isVisible={isShown}
       aria-label={label}
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
+      onAccessibilityEscape={onClose}
       backdropOpacity={0.5}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}
@@ -35,6 +73,7 @@ export function Backdrop({ visible, label, onClose, place, children }: Props) {
     >
       <KeyboardAvoidingView
         behavior="padding"
+        keyboardVerticalOffset={-spareFoot}
         style={[
           sheet.stage,
           { justifyContent: isSheet ? 'flex-end' : 'center' },

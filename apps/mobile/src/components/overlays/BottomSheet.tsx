@@ -7,6 +7,7 @@ import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Backdrop } from './Backdrop';
+import { DraggableSheet } from './DraggableSheet';
 
 interface Props {
   visible: boolean;
@@ -29,36 +30,49 @@ export function BottomSheet({
 }: Props) {
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
+  const paddingBottom = Math.max(insets.bottom, space.md);
   return (
-    <Backdrop visible={visible} label={title} onClose={onClose} place="bottom">
-      <View
+    <Backdrop
+      visible={visible}
+      label={title}
+      onClose={onClose}
+      place="bottom"
+      spareFoot={paddingBottom - space.md}
+    >
+      <DraggableSheet
+        grip={
+          <>
+            {' '}
+            <View style={sheet.handle} />
+            <Row style={sheet.head}>
+              <AppText
+                variant="sheetTitle"
+                role="heading"
+                fill
+                numberOfLines={3}
+                maxFontSizeMultiplier={1.3}
+              >
+                {title}
+              </AppText>
+              {aside}
+              <GlyphButton
+                icon="close"
+                label={t('common.close')}
+                onPress={onClose}
+              />
+            </Row>
+          </>
+        }
+        onClose={onClose}
         style={[
           sheet.sheet,
           column,
           {
             marginTop: insets.top + space.xl,
-            paddingBottom: Math.max(insets.bottom, space.md),
+            paddingBottom,
           },
         ]}
       >
-        <View style={sheet.handle} />
-        <Row style={sheet.head}>
-          <AppText
-            variant="sheetTitle"
-            role="heading"
-            fill
-            numberOfLines={3}
-            maxFontSizeMultiplier={1.3}
-          >
-            {title}
-          </AppText>
-          {aside}
-          <GlyphButton
-            icon="close"
-            label={t('common.close')}
-            onPress={onClose}
-          />
-        </Row>
         <ScrollView
           keyboardShouldPersistTaps="handled"
           focusable
@@ -67,7 +81,7 @@ export function BottomSheet({
           {children}
         </ScrollView>
         {footer ? <Column style={sheet.footer}>{footer}</Column> : null}
-      </View>
+      </DraggableSheet>
     </Backdrop>
   );
 }

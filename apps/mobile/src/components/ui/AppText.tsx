@@ -24,6 +24,10 @@ export function AppText({
 }: Props) {
   return (
     <Text
+      // On a phone, Text ignores `aria-live`.
+      accessibilityLiveRegion={
+        props['aria-live'] === 'polite' ? 'polite' : undefined
+      }
       {...props}
       style={[
         typography[variant],
