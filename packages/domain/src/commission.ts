@@ -18,6 +18,11 @@ export function commissionOn(
   );
 }
 
+/** Whether the minimum, not the rate, sets the commission. */
+export const isAtMinimum = (total: Centavos, terms: CommissionTerms) =>
+  commissionOn(total, terms) >
+  commissionOn(total, { ...terms, minCommissionDop: 0 });
+
 /** What approving one more extra would make of the job, and the commission that it would add. */
 export function withExtra(
   job: JobParts,

@@ -1,5 +1,6 @@
 import {
   commissionOn,
+  isAtMinimum,
   jobPartsOf,
   toCentavos,
   withExtra,
@@ -28,9 +29,7 @@ export function useSendCost(
   return {
     terms,
     commission: after.commission,
-    isMinimum:
-      !job &&
-      after.commission > commissionOn(total, { ...terms, minCommissionDop: 0 }),
+    isMinimum: isAtMinimum(after.total, terms),
     jobTotal: after.total,
     /** The part of the visit fee that this extra takes off. */
     credit: total - added,

@@ -5,10 +5,12 @@ import {
 import { useTranslation } from 'react-i18next';
 import { TileTabBar } from '../components/layout/TileTabBar';
 import type { GlyphName } from '../components/ui/Glyph';
-import { useNotices } from '../hooks/useAccount';
+import { useNotices, useProfile } from '../hooks/useAccount';
 import { usePriceBook } from '../hooks/usePriceBook';
+import { AccountScreen } from '../screens/AccountScreen';
 import { MyQuotesScreen } from '../screens/MyQuotesScreen';
 import { NearbyRequestsScreen } from '../screens/NearbyRequestsScreen';
+import { WalletScreen } from '../screens/WalletScreen';
 import type { TabRoutes } from './routes';
 
 const Tabs = createBottomTabNavigator<TabRoutes>();
@@ -37,8 +39,9 @@ function MainTabBar({ state, navigation }: BottomTabBarProps) {
 }
 
 export function MainTabs() {
-  // Fetched ahead of need, so that prices are remembered when the signal is gone.
+  // Fetched ahead of need, so that prices and the balance are at hand when the signal is gone.
   usePriceBook();
+  useProfile();
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}
@@ -46,6 +49,8 @@ export function MainTabs() {
     >
       <Tabs.Screen name="NearbyRequests" component={NearbyRequestsScreen} />
       <Tabs.Screen name="MyQuotes" component={MyQuotesScreen} />
+      <Tabs.Screen name="Wallet" component={WalletScreen} />
+      <Tabs.Screen name="Account" component={AccountScreen} />
     </Tabs.Navigator>
   );
 }

@@ -26,6 +26,12 @@ export type StackRoutes = {
   /** With `amountDop`, a send is waiting for this much. */
   TopUp: { amountDop?: number };
   Notices: undefined;
+  Reviews: undefined;
+  EditBusiness: undefined;
+  AlertSettings: undefined;
+  MyReports: undefined;
+  Referrals: undefined;
+  CloseAccount: undefined;
 };
 
 export type ScreenProps<Name extends keyof StackRoutes> =
@@ -68,6 +74,12 @@ export const linking: LinkingOptions<StackRoutes> = {
       SignIn: 'sign-in',
       TopUp: { path: 'top-up', parse: { amountDop: Number } },
       Notices: 'notifications',
+      Reviews: 'profile/reviews',
+      EditBusiness: 'profile/business',
+      AlertSettings: 'profile/alerts',
+      MyReports: 'profile/reports',
+      Referrals: 'profile/referrals',
+      CloseAccount: 'profile/delete',
     },
   },
 };

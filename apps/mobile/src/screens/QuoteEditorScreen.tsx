@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { EditorList } from '../components/editor/EditorList';
 import { PinnedRequest } from '../components/editor/PinnedRequest';
 import { SendFlow } from '../components/editor/SendFlow';
-import { AwaitingView } from '../components/layout/LoadStates';
+import { AwaitingScreen } from '../components/layout/AwaitingScreen';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { TopBar } from '../components/layout/TopBar';
 import { EditorProvider } from '../context/EditorContext';
@@ -57,9 +57,10 @@ export function QuoteEditorScreen({
 
   if (!isReady || !request) {
     return (
-      <ScreenFrame head={<TopBar title={t('request.quote')} />}>
-        <AwaitingView source={request ? quoteSource : requestSource} />
-      </ScreenFrame>
+      <AwaitingScreen
+        title={t('request.quote')}
+        source={request ? quoteSource : requestSource}
+      />
     );
   }
 

@@ -17,7 +17,7 @@ import { BillView } from '../components/job/BillView';
 import { ExtrasSection } from '../components/job/ExtrasSection';
 import { JobFormSheet } from '../components/job/JobFormSheet';
 import { JobQuestions } from '../components/job/JobQuestions';
-import { LinkPanel } from '../components/job/LinkPanel';
+import { LinkPanel } from '../components/ui/LinkPanel';
 import { MoneyGrid } from '../components/job/MoneyGrid';
 import { OutcomePanels } from '../components/job/OutcomePanels';
 import { ReportPanel } from '../components/job/ReportPanel';

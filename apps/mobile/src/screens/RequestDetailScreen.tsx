@@ -9,7 +9,8 @@ import {
 import { PhotoStrip } from '../components/dashboard/PhotoStrip';
 import { RequestCard } from '../components/dashboard/RequestCard';
 import { VehiclePanel } from '../components/dashboard/VehiclePanel';
-import { AwaitingView, StaleBanner } from '../components/layout/LoadStates';
+import { AwaitingScreen } from '../components/layout/AwaitingScreen';
+import { StaleBanner } from '../components/layout/LoadStates';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { TopBar } from '../components/layout/TopBar';
 import { AreaMap } from '../components/map/AreaMap';
@@ -55,15 +56,8 @@ export function RequestDetailScreen({
   const request = source.data;
   const mine = useQuoteList({ requestId, status: ACTIVE_STATES }).items?.[0];
   const hasDraft = useRequestProgress()(requestId) === 'drafted';
-  const head = <TopBar title={t('request.title')} />;
-
-  if (!request) {
-    return (
-      <ScreenFrame head={head}>
-        <AwaitingView source={source} />
-      </ScreenFrame>
-    );
-  }
+  if (!request)
+    return <AwaitingScreen title={t('request.title')} source={source} />;
 
   const action = mine ? (
     <ActionButton
@@ -80,7 +74,7 @@ export function RequestDetailScreen({
   );
 
   return (
-    <ScreenFrame head={head} footer={action}>
+    <ScreenFrame head={<TopBar title={t('request.title')} />} footer={action}>
       <FlashList
         data={request.items}
         keyExtractor={item => item.id}

@@ -16,7 +16,12 @@ export const keys = {
   notices: [ACCOUNT, 'notices'],
   wallet: [ACCOUNT, 'wallet'],
   priceBook: [ACCOUNT, 'priceBook'],
-  reports: [ACCOUNT, 'reports'],
+  invitation: [ACCOUNT, 'invitation'],
+  // Under `quotes` and `wallet`, so that the events which change these refetch them too.
+  reports: [ACCOUNT, 'quotes', 'reports'],
+  reviews: [ACCOUNT, 'quotes', 'reviews'],
+  referrals: [ACCOUNT, 'wallet', 'referrals'],
+  deletion: [ACCOUNT, 'wallet', 'deletion'],
   quotes: [ACCOUNT, 'quotes'],
   quoteList: (search: object) => [ACCOUNT, 'quotes', 'list', search],
   quote: (id: string) => [ACCOUNT, 'quotes', id],

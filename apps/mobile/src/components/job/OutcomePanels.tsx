@@ -5,8 +5,8 @@ import { tabOf } from '../../utils/jobs/standing';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { Row } from '../ui/Flex';
-import { Glyph } from '../ui/Glyph';
 import { Panel } from '../ui/Panel';
+import { Stars } from '../ui/Stars';
 
 /** How the quote ended: what a loss teaches, or the confirmation, the rating and the warranty. */
 export function OutcomePanels({ quote }: { quote: ProviderQuote }) {
@@ -44,20 +44,7 @@ export function OutcomePanels({ quote }: { quote: ProviderQuote }) {
             <AppText variant="strong" role="heading">
               {t('job.review')}
             </AppText>
-            <Row
-              gap="none"
-              accessible
-              role="img"
-              aria-label={t('job.stars', { count: review.stars })}
-            >
-              {[1, 2, 3, 4, 5].map(star => (
-                <Glyph
-                  key={star}
-                  name={star <= review.stars ? 'star' : 'star-outline'}
-                  color="amber"
-                />
-              ))}
-            </Row>
+            <Stars count={review.stars} />
           </Row>
           {review.text ? <AppText>{review.text}</AppText> : null}
         </Panel>

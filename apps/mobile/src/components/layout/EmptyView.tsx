@@ -9,15 +9,19 @@ interface Props {
   icon: GlyphName;
   title: string;
   text?: string;
+  /** Green, for a success. */
+  isGood?: boolean;
   /** What to do next. */
   children?: ReactNode;
 }
 
-export function EmptyView({ icon, title, text, children }: Props) {
+export function EmptyView({ icon, title, text, isGood, children }: Props) {
   return (
-    <Column gap="md" style={sheet.view}>
-      <View style={sheet.disc}>
-        <Glyph name={icon} size={36} color="brand" />
+    <Column gap="md" aria-live="polite" style={sheet.view}>
+      <View
+        style={[sheet.disc, isGood && { backgroundColor: colors.greenTint }]}
+      >
+        <Glyph name={icon} size={36} color={isGood ? 'green' : 'brand'} />
       </View>
       <AppText variant="headline" centered>
         {title}

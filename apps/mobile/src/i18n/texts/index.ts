@@ -1,3 +1,4 @@
+export * from './account';
 export * from './auth';
 export * from './catalog';
 export * from './common';
@@ -6,3 +7,4 @@ export * from './failures';
 export * from './feed';
 export * from './jobs';
 export * from './quotes';
+export * from './wallet';

@@ -1,7 +1,7 @@
-import { AppText } from '../ui/AppText';
-import { Column, Row } from '../ui/Flex';
-import { Glyph, type GlyphName } from '../ui/Glyph';
-import { Panel } from '../ui/Panel';
+import { AppText } from './AppText';
+import { Column, Row } from './Flex';
+import { Glyph, type GlyphName } from './Glyph';
+import { Panel } from './Panel';
 
 interface Props {
   icon: GlyphName;

@@ -1,0 +1,18 @@
+import { AwaitingView, type Loadable } from './LoadStates';
+import { ScreenFrame } from './ScreenFrame';
+import { TopBar } from './TopBar';
+
+/** A whole screen, in place of one whose data has not come. */
+export function AwaitingScreen({
+  title,
+  source,
+}: {
+  title: string;
+  source: Loadable;
+}) {
+  return (
+    <ScreenFrame head={<TopBar title={title} />}>
+      <AwaitingView source={source} />
+    </ScreenFrame>
+  );
+}

@@ -1,0 +1,43 @@
+import { useMutation, useQuery } from '@tanstack/react-query';
+import { useSession } from '../context/SessionContext';
+import { accountApi } from '../services/api/accountApi';
+import { keys } from '../services/queryCache';
+import { usePhoneDispatch } from '../store';
+import { allDraftsDropped } from '../store/drafts';
+import { notesCleared } from '../store/notes';
+
+/** A counter's phone passes from hand to hand, so nothing of the account stays on it. */
+function useClearPhone() {
+  const dispatch = usePhoneDispatch();
+  const { end } = useSession();
+  return () => {
+    dispatch(allDraftsDropped());
+    dispatch(notesCleared());
+    return end();
+  };
+}
+
+export function useSignOut() {
+  const clearPhone = useClearPhone();
+  return () => {
+    // With no signal the token is still erased here, and the server lets it lapse.
+    accountApi.signOut().catch(() => {});
+    void clearPhone();
+  };
+}
+
+export function useAccountDeletion(onDeleted: () => void) {
+  const clearPhone = useClearPhone();
+  // Never from the phone's copy: the balance and jobs shown must be today's.
+  const summary = useQuery({
+    queryKey: keys.deletion,
+    queryFn: accountApi.deletionSummary,
+    persister: undefined,
+    gcTime: 0,
+  });
+  const deleting = useMutation({
+    mutationFn: accountApi.deleteAccount,
+    onSuccess: () => clearPhone().then(onDeleted),
+  });
+  return { summary, deleting };
+}

@@ -1,0 +1,84 @@
+import { formatDop } from '@cotiza/domain';
+import { useTranslation } from 'react-i18next';
+import { EmptyView } from '../components/layout/EmptyView';
+import { StaleBanner } from '../components/layout/LoadStates';
+import { ScreenFrame, ScrollBody } from '../components/layout/ScreenFrame';
+import { TopBar } from '../components/layout/TopBar';
+import { ActionButton } from '../components/ui/ActionButton';
+import { Callout } from '../components/ui/Callout';
+import { PaymentPage } from '../components/wallet/PaymentPage';
+import { TopUpForm } from '../components/wallet/TopUpForm';
+import { useTopUp } from '../hooks/useWallet';
+import type { ScreenProps } from '../navigation/routes';
+
+export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
+  const { t } = useTranslation();
+  const askedDop = route.params?.amountDop;
+  const { current, status, wallet, start, startOver } = useTopUp(askedDop);
+  const balanceDop = wallet.firstPage?.balanceDop;
+  const head = <TopBar title={t('topUp.title')} />;
+
+  if (!current?.payment) {
+    return (
+      <TopUpForm
+        initialDop={current?.amountDop ?? start.variables ?? askedDop}
+        isForSend={askedDop !== undefined}
+        balanceDop={balanceDop}
+        starting={start}
+        onPay={start.mutate}
+      />
+    );
+  }
+
+  const amount = formatDop(current.amountDop);
+  if (status === 'pending') {
+    const waiting = (
+      <>
+        <StaleBanner source={wallet} />
+        <Callout icon="clock-outline" text={t('topUp.waiting', { amount })}>
+          <ActionButton
+            look="link"
+            label={t('topUp.another')}
+            onPress={startOver}
+          />
+        </Callout>
+      </>
+    );
+    return (
+      <ScreenFrame head={head} footer={waiting}>
+        <PaymentPage url={current.payment.url} label={t('topUp.page')} />
+      </ScreenFrame>
+    );
+  }
+
+  const isPaid = status === 'succeeded';
+  const next = isPaid
+    ? {
+        label: t(askedDop ? 'topUp.backToSend' : 'editor.done'),
+        onPress: () => navigation.goBack(),
+      }
+    : { label: t('common.retry'), onPress: startOver };
+  return (
+    <ScreenFrame plain head={head} footer={<ActionButton {...next} />}>
+      <ScrollBody>
+        {isPaid ? (
+          <EmptyView
+            isGood
+            icon="check-bold"
+            title={t('topUp.succeeded')}
+            text={t('topUp.succeededText', {
+              amount,
+              balance: formatDop(balanceDop ?? 0),
+            })}
+          />
+        ) : (
+          <EmptyView
+            icon="credit-card-off-outline"
+            title={t('topUp.failed')}
+            text={t('topUp.failedText')}
+          />
+        )}
+      </ScrollBody>
+    </ScreenFrame>
+  );
+}
