@@ -1,12 +1,11 @@
 import Constants from 'expo-constants';
 
-const address = process.env.EXPO_PUBLIC_API_URL as string | undefined;
+const address = process.env.EXPO_PUBLIC_API_URL;
 
 // In development the server runs on the computer that serves the bundle.
 const developmentHost =
   Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
-const developmentPort =
-  (process.env.EXPO_PUBLIC_API_PORT as string | undefined) ?? 3000;
+const developmentPort = process.env.EXPO_PUBLIC_API_PORT ?? 3000;
 
 /** A release build always has an https address: metro.config.js refuses to make one without. */
 export const SERVER_URL = address
