@@ -19,6 +19,7 @@ import { writeWindow } from '../utils/dates';
 import { describeFieldError } from '../utils/failures';
 import type { JobForm, ReportForm } from '../utils/jobs/forms';
 import { timeOf } from '../utils/jobs/standing';
+import { useSaveFailed } from './useDrafts';
 import { useNote } from './useNote';
 import { usePhotoTray } from './usePhotos';
 import { useQuoteAction } from './useQuotes';
@@ -65,6 +66,7 @@ export function useFindingsForm(
     setText,
     textError: isChecked ? problemWith('findings', checked.error) : undefined,
     tray,
+    isUnsaved: useSaveFailed(),
     isStarted: text !== '' || tray.photos.length > 0,
     submit: () =>
       checked.success ? sending.mutate(checked.data) : setChecked(true),
@@ -126,10 +128,15 @@ export function useReportForm(
     hasLanded: latest => latest.status === 'disputed',
     onDone() {
       refresh(keys.reports);
-      setChecked(false);
       onDone();
     },
   });
+  const { reset } = sending;
+  useEffect(() => {
+    reset();
+    setChecked(false);
+  }, [filed, reset]);
+
   const checked = newReportSchema.safeParse({
     quoteId: quote.id,
     reason: note.reason,
@@ -144,6 +151,7 @@ export function useReportForm(
     setText: text => keep({ ...note, text }),
     textError: isChecked ? problemWith('text', checked.error) : undefined,
     tray,
+    isUnsaved: useSaveFailed(),
     isStarted: kept !== undefined,
     submit: () =>
       checked.success ? sending.mutate(checked.data) : setChecked(true),

@@ -3,9 +3,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 import { colors } from '../../theme';
 import { isOnlyDiagnosis, jobFacts } from '../../utils/jobs/standing';
+import { joinFacts } from '../../utils/wording';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
-import { Column, Row } from '../ui/Flex';
+import { Row } from '../ui/Flex';
 import { Divider, Panel } from '../ui/Panel';
 import { OfferChips } from './OfferChips';
 import { QuoteHeading } from './QuoteHeading';
@@ -23,20 +24,18 @@ export function MyQuoteCard({ quote, now, hasNews, onPress }: Props) {
   return (
     <Panel look="card" onPress={onPress} style={hasNews && sheet.unread}>
       <QuoteHeading quote={quote} now={now} />
-      {facts.length > 0 && (
-        <Column gap="xs">
-          {facts.map(fact => (
-            <AppText key={fact} variant="label" color="inkSoft">
-              {fact}
-            </AppText>
-          ))}
-        </Column>
+      {(hasNews || facts.length > 0) && (
+        <Row wrap>
+          {hasNews && (
+            <Chip tone="amber" icon="bell-ring" label={t('myQuotes.news')} />
+          )}
+          <AppText variant="label" color="inkSoft">
+            {joinFacts(...facts)}
+          </AppText>
+        </Row>
       )}
       <Divider />
       <Row wrap>
-        {hasNews && (
-          <Chip tone="amber" icon="bell-ring" label={t('myQuotes.news')} />
-        )}
         <OfferChips
           partial={quote.partial}
           isDiagnosis={isOnlyDiagnosis(quote)}

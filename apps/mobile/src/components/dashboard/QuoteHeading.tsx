@@ -33,7 +33,7 @@ export function QuoteHeading({
   }
 
   return (
-    <Column gap="none">
+    <Column gap="xs">
       <Row apart wrap>
         <AppText variant="strong" color="inkSoft">
           {request.vehicle

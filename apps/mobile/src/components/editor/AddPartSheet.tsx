@@ -1,4 +1,5 @@
 import {
+  formatAmount,
   formatDop,
   LIMITS,
   parseQuantity,
@@ -57,7 +58,7 @@ export function AddPartSheet({
   onClose: () => void;
 }) {
   const { t } = useTranslation();
-  const { draftId, edit, peek, priceOf, now } = useEditor();
+  const { request, draftId, edit, peek, priceOf, now } = useEditor();
   const [note, keep] = useNote<TypedPart>(`part:${draftId}`);
   const part = note ?? {
     name: '',
@@ -75,14 +76,17 @@ export function AddPartSheet({
   function add(suggested?: RememberedPrice) {
     const name = suggested?.name ?? part.name.trim();
     if (!name || !quantity.ok || price?.ok === false) return setChecked(true);
+    const unit = part.unit.trim() || t('part.defaultUnit');
+    const countsUnits =
+      unit === t('part.defaultUnit') && quantity.value !== 1000;
     const item = {
       id: newId(),
       name,
       quantity: quantity.value / 1000,
-      unit: suggested?.unit ?? (part.unit.trim() || t('part.defaultUnit')),
+      unit: suggested?.unit ?? (countsUnits ? t('part.defaultUnits') : unit),
     };
     const row = price
-      ? { price: part.price }
+      ? { price: formatAmount(price.value) }
       : suggested
         ? filledRow(BLANK_ROW, priceOf(item))
         : { ...BLANK_ROW };
@@ -98,7 +102,7 @@ export function AddPartSheet({
   return (
     <BottomSheet
       visible={visible}
-      title={t('part.addTitle')}
+      title={t(request.vehicle ? 'part.addTitle' : 'part.addMaterialTitle')}
       onClose={onClose}
       footer={<ActionButton label={t('common.add')} onPress={() => add()} />}
     >

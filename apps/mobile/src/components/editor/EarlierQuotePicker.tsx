@@ -78,6 +78,11 @@ export function EarlierQuotePicker() {
             </AppText>
           </Panel>
         ))}
+        {choices.length === 0 && (
+          <AppText color="inkSoft" centered>
+            {t('editor.noEarlier')}
+          </AppText>
+        )}
         {earlier.hasMore && (
           <ActionButton
             look="link"

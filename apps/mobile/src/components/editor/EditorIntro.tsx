@@ -4,9 +4,11 @@ import { useTranslation } from 'react-i18next';
 import type { TextInput } from 'react-native';
 import { useDraft, useEditor } from '../../context/EditorContext';
 import { useFeedPlace } from '../../hooks/usePlace';
+import { useQuote } from '../../hooks/useQuotes';
 import { writeDay } from '../../utils/dates';
 import { joinFacts, writeDistance } from '../../utils/wording';
 import { AppText } from '../ui/AppText';
+import { Callout } from '../ui/Callout';
 import { Column } from '../ui/Flex';
 import { Panel } from '../ui/Panel';
 import { SegmentedControl } from '../ui/SegmentedControl';
@@ -35,6 +37,19 @@ function BasisChoice() {
       </AppText>
     </>
   );
+}
+
+/** An extra prices what the visit found, so the findings stay at hand. */
+function Findings() {
+  const { t } = useTranslation();
+  const quoteId = useDraft(draft => draft.extraFor);
+  const findings = useQuote(quoteId ?? undefined).data?.visit?.findings;
+  return findings ? (
+    <Callout
+      icon="clipboard-text-outline"
+      text={`${t('visit.findings')}: ${findings}`}
+    />
+  ) : null;
 }
 
 function ExtraTitle() {
@@ -82,8 +97,9 @@ export function EditorIntro() {
         </AppText>
       </Column>
       {quotesWork && request.description ? (
-        <AppText numberOfLines={4}>{request.description}</AppText>
+        <AppText>{request.description}</AppText>
       ) : null}
+      {isExtra && <Findings />}
       {isExtra && <ExtraTitle />}
       {quotesWork && <EarlierQuotePicker />}
       {quotesWork && <BasisChoice />}

@@ -1,4 +1,5 @@
 import {
+  dayOf,
   formatCentavos,
   hasStarted,
   LIMITS,
@@ -8,9 +9,11 @@ import {
 } from '@cotiza/domain';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { useDraft, useEditor } from '../../context/EditorContext';
 import { useScheduledVisits } from '../../hooks/useQuotes';
-import { writeWindow } from '../../utils/dates';
+import { colors, radii, space, TOUCH_SIZE } from '../../theme';
+import { writeDay, writeHours, writeWindow } from '../../utils/dates';
 import { DEFAULT_VISIT } from '../../utils/drafts/draft';
 import { centavosOf, readFee } from '../../utils/drafts/reading';
 import { VisitTimeSheet } from '../overlays/VisitTimeSheet';
@@ -19,11 +22,13 @@ import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { CheckRow } from '../ui/CheckRow';
 import { FieldError } from '../ui/FieldError';
-import { Row } from '../ui/Flex';
+import { Column, Row } from '../ui/Flex';
+import { Glyph } from '../ui/Glyph';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Panel } from '../ui/Panel';
 import { SectionHead } from '../ui/SectionHead';
 import { SegmentedControl } from '../ui/SegmentedControl';
+import { Touchable } from '../ui/Touchable';
 import { AmountRow } from './AmountRow';
 
 const PLACES = ['customer', 'shop'] as const;
@@ -58,16 +63,24 @@ function VisitWindows({
     <>
       <Row wrap>
         {windows.map(window => (
-          <ActionButton
+          <Touchable
             key={window.startsAt}
-            look="small"
-            icon="close"
-            label={writeWindow(window)}
-            spokenLabel={t('editor.removeWindow', {
+            aria-label={t('editor.removeWindow', {
               window: writeWindow(window),
             })}
             onPress={() => onChange(without(window))}
-          />
+            style={sheet.window}
+          >
+            <Column gap="none">
+              <AppText variant="detail" color="redDeep">
+                {writeDay(dayOf(window.startsAt), 'weekday')}
+              </AppText>
+              <AppText variant="label" color="redDeep">
+                {writeHours(window)}
+              </AppText>
+            </Column>
+            <Glyph name="close" size={18} color="redDeep" />
+          </Touchable>
         ))}
         {windows.length < LIMITS.visitWindows && (
           <ActionButton
@@ -183,3 +196,18 @@ export function VisitSection() {
     </>
   );
 }
+
+const sheet = StyleSheet.create({
+  window: {
+    minHeight: TOUCH_SIZE,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: space.sm,
+    paddingLeft: space.md,
+    paddingRight: space.sm,
+    borderRadius: radii.row,
+    borderWidth: 1,
+    borderColor: colors.red,
+    backgroundColor: colors.redTint,
+  },
+});

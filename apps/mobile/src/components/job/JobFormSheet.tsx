@@ -48,6 +48,7 @@ export function JobFormSheet({
         </>
       }
     >
+      {form.isUnsaved && <Callout tone="warning" text={t('editor.notSaved')} />}
       {children}
       <TextField
         multiline

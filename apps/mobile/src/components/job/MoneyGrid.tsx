@@ -9,7 +9,8 @@ import {
   type ProviderQuote,
 } from '@cotiza/domain';
 import { t } from 'i18next';
-import { StyleSheet } from 'react-native';
+import { StyleSheet, useWindowDimensions } from 'react-native';
+import { space } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 
@@ -46,17 +47,33 @@ function cellsOf(quote: ProviderQuote) {
   return cells.filter(cell => cell !== false);
 }
 
+/** Half a small phone's card holds an amount of this many characters. */
+const HALF_ROW_CHARACTERS = 14;
+
 /** Two amounts to a row, or one where a large amount or large text needs the room. */
 export function MoneyGrid({ quote }: { quote: ProviderQuote }) {
+  const { fontScale } = useWindowDimensions();
+  const cells = cellsOf(quote).map(([label, amount]) => ({
+    label,
+    text: formatCentavos(amount),
+  }));
+  const fitsTwo = cells.every(
+    ({ text }) => text.length * fontScale <= HALF_ROW_CHARACTERS,
+  );
   return (
-    <Row wrap top style={sheet.grid} testID="money">
-      {cellsOf(quote).map(([label, amount]) => (
-        <Column key={label} gap="none" style={sheet.cell} accessible>
+    <Row wrap gap="none" style={sheet.grid} testID="money">
+      {cells.map(({ label, text }) => (
+        <Column
+          key={label}
+          gap="none"
+          style={fitsTwo ? sheet.half : sheet.whole}
+          accessible
+        >
           <AppText variant="detail" color="inkFaint">
             {label}
           </AppText>
           <AppText variant="amount" color="red">
-            {formatCentavos(amount)}
+            {text}
           </AppText>
         </Column>
       ))}
@@ -65,6 +82,7 @@ export function MoneyGrid({ quote }: { quote: ProviderQuote }) {
 }
 
 const sheet = StyleSheet.create({
-  grid: { columnGap: 0 },
-  cell: { minWidth: '50%', maxWidth: '100%', paddingRight: 4 },
+  grid: { rowGap: space.sm, alignItems: 'flex-end' },
+  half: { width: '50%' },
+  whole: { width: '100%' },
 });

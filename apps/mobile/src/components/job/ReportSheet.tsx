@@ -1,5 +1,6 @@
 import { REPORT_REASONS } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
 import type { ReportForm } from '../../utils/jobs/forms';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import { FieldError } from '../ui/FieldError';
@@ -27,17 +28,22 @@ export function ReportSheet(props: Props) {
     >
       <Row wrap role="radiogroup" aria-label={t('problem.why')}>
         {REPORT_REASONS.map(reason => (
-          <ChoiceChip
-            key={reason}
-            role="radio"
-            label={t(`problem.reason.${reason}`)}
-            chosen={reason === form.reason}
-            disabled={form.isSending}
-            onPress={() => form.setReason(reason)}
-          />
+          <View key={reason} style={sheet.reason}>
+            <ChoiceChip
+              role="radio"
+              label={t(`problem.reason.${reason}`)}
+              chosen={reason === form.reason}
+              disabled={form.isSending}
+              onPress={() => form.setReason(reason)}
+            />
+          </View>
         ))}
       </Row>
       <FieldError text={form.reasonError} />
     </JobFormSheet>
   );
 }
+
+const sheet = StyleSheet.create({
+  reason: { flexGrow: 1, flexBasis: '45%' },
+});

@@ -67,7 +67,7 @@ export function VisitPanel({ quote, visit, photos, now, actions }: Props) {
             t(`visitTimes.${visit.place}`),
             visit.feeCredited &&
               Boolean(quote.visitFeeDop) &&
-              t('editor.feeCredited'),
+              t('visit.feeCredited'),
           )}
         </AppText>
       </Column>

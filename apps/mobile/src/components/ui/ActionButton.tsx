@@ -28,7 +28,9 @@ export function ActionButton({
   look = 'solid',
   spokenLabel,
 }: Props) {
-  const color = look === 'solid' ? 'onColor' : 'red';
+  // A link also sits on grey and on tints, where `red` falls short of 4.5:1.
+  const color =
+    look === 'solid' ? 'onColor' : look === 'link' ? 'redDeep' : 'red';
   const isLarge = look === 'solid' || look === 'outlined';
   return (
     <Touchable

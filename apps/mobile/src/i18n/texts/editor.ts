@@ -70,6 +70,7 @@ export const editor = {
     'Start from an earlier quote',
   ],
   earlierTitle: ['Cotizaciones anteriores', 'Earlier quotes'],
+  noEarlier: ['Ninguna cotización coincide.', 'No quote matches.'],
   olderOnes: ['Ver más antiguas', 'See older ones'],
   taskName: ['Tarea {{number}}', 'Task {{number}}'],
   taskPlaceholder: ['Tarea (opcional)', 'Task (optional)'],
@@ -120,6 +121,8 @@ export const part = {
   quantity: ['Cantidad', 'Quantity'],
   unit: ['Unidad', 'Unit'],
   defaultUnit: ['unidad', 'unit'],
+  defaultUnits: ['unidades', 'units'],
+  addMaterialTitle: ['Agregar material', 'Add a material'],
   price: ['Precio por unidad', 'Unit price'],
   offered: ['Cuánto tienes', 'How many you have'],
   offeredHint: [

@@ -94,6 +94,10 @@ export const visitState: Record<VisitState, Pair> = {
 
 export const visit = {
   offered: ['Horarios que ofreciste', 'Times that you offered'],
+  feeCredited: [
+    'Su costo se descuenta de la reparación',
+    'Its fee counts toward the repair',
+  ],
   agreeByPhone: [
     'Llama al cliente y acuerden el horario.',
     'Call the customer and agree on a time.',

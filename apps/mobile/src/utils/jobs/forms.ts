@@ -23,6 +23,8 @@ export interface JobForm {
   textError: string | undefined;
   tray: PhotoTray;
   isStarted: boolean;
+  /** The phone could not store it, as when its storage is full. */
+  isUnsaved: boolean;
   submit: () => void;
   isSending: boolean;
   error: unknown;

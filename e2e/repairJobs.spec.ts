@@ -1,0 +1,349 @@
+import sharp from 'sharp';
+import { REPAIR } from '../apps/server/test/support/client';
+import { expect, test } from './support/fixtures';
+import {
+  cameraPhoto,
+  DIAGNOSIS,
+  diagnosisAt,
+  jobScreen,
+  quoteOn,
+  windowIn,
+  winJob,
+} from './support/jobs';
+
+const LABOUR = 'mano de obra';
+
+async function proposeExtra(app, title, fillIn) {
+  await app.button('Proponer').click();
+  await app.field('Qué hay que hacer').fill(title);
+  await fillIn();
+  await app.send();
+  await expect(app.card(title)).toContainText('Por aprobar');
+}
+
+test('a firm price with no visit, from the editor to the rating', async ({
+  app,
+  post,
+  server,
+}) => {
+  const job = jobScreen(app);
+  const shop = await server.signUp({
+    balanceDop: 1000,
+    businessName: 'Taller de prueba',
+  });
+  const request = await post({}, REPAIR);
+  await app.openAs(shop, `requests/${request.id}/quote`);
+  await expect(app.radio('Precio firme')).toBeChecked();
+  await app.price(LABOUR).fill('2,500');
+  await job.addPart('Pastillas delanteras', '2', '1,850.50');
+  await job.addPart('Disco de freno', '2', '');
+  await app.button('No tengo Disco de freno').click();
+  await app.inspect('repair-editor-firm');
+  await app.send();
+  await app.card(request.title).click();
+  await expect(job.money).toHaveText(
+    'CotizaciónRD$6,201.00Comisión si aceptaRD$310.05',
+  );
+  await expect(app.text('2 unidades × RD$1,850.50')).toBeVisible();
+  await expect(app.text('No disponible')).toBeVisible();
+  await app.inspect('record-sent');
+
+  const quote = await quoteOn(shop, request);
+  await server.accept(quote);
+  await expect(job.money).toContainText('Comisión cobradaRD$310.05');
+  await expect(app.button('Editar')).toHaveCount(0);
+  await app.button('Completar').click();
+  await expect(app.sheet).not.toContainText(/Se retira|Se cancela/);
+  await job.confirm('Completar');
+  await expect(app.text('Falta que el cliente confirme')).toBeVisible();
+
+  await server.customer.post(`/customer/quotes/${quote.id}/confirm`, {
+    stars: 4,
+    text: 'Quedó como nuevo.',
+  });
+  await expect(
+    app.page.getByRole('img', { name: '4 de 5 estrellas' }),
+  ).toBeVisible();
+  await expect(app.text('Quedó como nuevo.')).toBeVisible();
+  await expect(app.text('Garantía hasta el')).toBeVisible();
+  await expect(app.button('Reportar problema')).toHaveCount(0);
+  await app.inspect('record-confirmed');
+  expect(await shop.balance()).toBe(689.95);
+});
+
+test.describe('with the phone set to Tokyo', () => {
+  test.use({ timezoneId: 'Asia/Tokyo' });
+
+  test('a diagnosis is rescheduled, one extra is approved and one declined, and the job ends', async ({
+    app,
+    post,
+    server,
+  }) => {
+    const job = jobScreen(app);
+    const shop = await server.signUp({
+      balanceDop: 2000,
+      businessName: 'Taller de prueba',
+    });
+    const request = await post({ siteVisit: true }, REPAIR);
+    await app.openAs(shop, `requests/${request.id}/quote`);
+    await expect(app.radio('Diagnóstico primero')).toBeChecked();
+    await app.price(LABOUR).fill('500');
+    await app.field('Costo de la visita').fill('300');
+    await app.checkbox('Se descuenta si hace la reparación').click();
+    await app.button('Agregar un horario').click();
+    await app.radio('Mañana').click();
+    await app.checkbox('8–10 a.m.').click();
+    await app.checkbox('2–4 p.m.').click();
+    await app.inspect('visit-times');
+    await job.confirm('Listo');
+    await app.inspect('repair-editor-diagnosis');
+    await app.send();
+    await app.card(request.title).click();
+
+    const quote = await quoteOn(shop, request);
+    expect(quote.visit.windows).toEqual([windowIn(1, 8), windowIn(1, 14)]);
+    await server.accept(quote, { windowIndex: 1 });
+    await expect(job.money).toHaveText(
+      'Diagnóstico y visitaRD$800.00Comisión cobradaRD$50.00',
+    );
+    await expect(app.text('2–4 p.m.')).toBeVisible();
+    await expect(app.button('Proponer')).toBeDisabled();
+    await expect(app.text('Anota los hallazgos de la visita')).toBeVisible();
+    await app.inspect('record-scheduled');
+
+    await app.button('Reprogramar').click();
+    await app.radio('Mañana').click();
+    await app.checkbox('4–6 p.m.').click();
+    await app.inspect('reschedule');
+    await app.sheet.getByRole('button', { name: 'Confirmar' }).click();
+    await expect(app.sheet).toHaveCount(0);
+    expect((await quoteOn(shop, request)).visit).toMatchObject(windowIn(1, 16));
+
+    await app.button('Anotar hallazgos').click();
+    await job.inSheet('Enviar al cliente').click();
+    await expect(app.sheet).toContainText('Falta este dato');
+    await app
+      .field('Qué encontraste')
+      .fill('Pastillas gastadas y discos rayados.');
+    await job.attach(await cameraPhoto('steelblue'), await cameraPhoto('tan'));
+    await expect(app.sheet).toContainText('2 de 6');
+    await app.page.reload();
+    await app.button('Seguir anotando').click();
+    await expect(app.field('Qué encontraste')).toHaveValue(
+      'Pastillas gastadas y discos rayados.',
+    );
+    await expect(app.sheet).toContainText('2 de 6');
+    await app.inspect('findings');
+    await job.confirm('Enviar al cliente');
+    await expect(app.button('Foto 2').locator('img')).toHaveAttribute(
+      'src',
+      /^data:image\/jpeg/,
+    );
+    const { photos } = (await quoteOn(shop, request)).visit;
+    expect(
+      await sharp(await server.customer.get(photos[0])).metadata(),
+    ).toMatchObject({ width: 1280, height: 960 });
+
+    await proposeExtra(app, 'Pastillas y discos', async () => {
+      await app.price(LABOUR).fill('3000');
+      await job.addPart('Disco de freno', '2', '4500');
+      await app.inspect('extra-editor');
+    });
+    await proposeExtra(app, 'Amortiguadores', () =>
+      app.price(LABOUR).fill('8400'),
+    );
+    const [brakes, shocks] = (await quoteOn(shop, request)).extras;
+    await server.customer.post(`/customer/extras/${brakes.id}/approve`);
+    await expect(job.money).toHaveText(
+      'Diagnóstico y visitaRD$800.00Aprobado, menos la visitaRD$11,700.00Comisión cobradaRD$625.00Total del trabajoRD$12,500.00',
+    );
+    await app.card('Pastillas y discos').click();
+    await expect(app.text('2 unidades × RD$4,500.00')).toBeVisible();
+    await app.inspect('record-extras');
+    await server.customer.post(`/customer/extras/${shocks.id}/decline`);
+    await expect(app.card('Amortiguadores')).toContainText('Rechazado');
+
+    await app.button('Completar').click();
+    await job.confirm('Completar');
+    await expect(job.events).toContainText([
+      'Cotización enviada',
+      'aceptó',
+      'Visita reprogramada',
+      'Visita realizada',
+      'aprobó un adicional',
+      'rechazó un adicional',
+      'Trabajo completado',
+    ]);
+    const record = await job.share('Compartir el resumen');
+    for (const part of [
+      'Taller de prueba',
+      'Toyota Corolla 2015',
+      'Pastillas gastadas y discos rayados.',
+      'APROBADO: Pastillas y discos',
+      'Descuento de la visita: −RD$300.00',
+      'Total (ITBIS incluido): RD$12,500.00',
+      'NO SE HIZO\n– Amortiguadores (RD$8,400.00)',
+      'Garantía hasta el',
+    ])
+      expect(record).toContain(part);
+    expect(record).not.toMatch(/comisión/i);
+    expect(await shop.balance()).toBe(2000 - 50 - 575);
+  });
+});
+
+test('a no-show is rescheduled, and a second one is reported with the form filled in', async ({
+  app,
+  post,
+  server,
+}) => {
+  const job = jobScreen(app);
+  const shop = await server.signUp({ balanceDop: 500 });
+  const request = await post({ siteVisit: true }, REPAIR);
+  await app.openAs(shop, `requests/${request.id}/quote`);
+  await app.price(LABOUR).fill('500');
+  await app.send();
+  await app.card(request.title).click();
+  await server.accept(await quoteOn(shop, request));
+  await expect(app.text('Llama al cliente y acuerden')).toBeVisible();
+  await expect(app.button('No se presentó')).toHaveCount(0);
+
+  for (const [opener, hours] of [
+    ['Poner horario', '8–10 a.m.'],
+    ['Reprogramar', '2–4 p.m.'],
+  ]) {
+    await app.button(opener).click();
+    await app.radio('Mañana').click();
+    await app.checkbox(hours).click();
+    await app.sheet.getByRole('button', { name: 'Confirmar' }).click();
+    await expect(app.sheet).toHaveCount(0);
+    await app.button('No se presentó').click();
+    await job.confirm('Anotar');
+  }
+  await app.inspect('record-no-show');
+  await app.button('Reportar').click();
+  await expect(app.radio('El cliente no responde')).toBeChecked();
+  await expect(app.field('Cuéntanos más')).toHaveValue(
+    /no se presentó.*2–4 p\.m\./,
+  );
+  await job.confirm('Enviar reporte');
+  await expect(app.button('Reprogramar')).toHaveCount(0);
+  expect(await quoteOn(shop, request)).toMatchObject({
+    status: 'disputed',
+    visit: { status: 'no_show' },
+    report: { reason: 'customer_unreachable' },
+  });
+});
+
+test('with the fee not credited, an extra of 12,000 makes a job of 12,800 and a further 590', async ({
+  app,
+  post,
+  server,
+}) => {
+  const job = jobScreen(app);
+  const shop = await server.signUp({ balanceDop: 1000 });
+  const request = await post({ siteVisit: true }, REPAIR);
+  const quote = await winJob(server, shop, request, DIAGNOSIS);
+  await shop.post(`/quotes/${quote.id}/visit/done`, {
+    findings: 'Discos rayados.',
+  });
+  await app.openAs(shop, `quotes/${quote.id}`);
+  await app.button('Proponer').click();
+  await app.field('Qué hay que hacer').fill('Discos nuevos');
+  await app.price(LABOUR).fill('12000');
+  await app.button('Volver').click();
+  await app.button('Seguir borrador').click();
+  await app.button('Revisar y enviar').click();
+  await expect(app.sheet).toContainText('RD$590.00');
+  await app.inspect('extra-confirm');
+  await job.confirm('Enviar');
+  const [extra] = (await quoteOn(shop, request)).extras;
+  await server.customer.post(`/customer/extras/${extra.id}/approve`);
+  await expect(job.money).toContainText(
+    'Comisión cobradaRD$640.00Total del trabajoRD$12,800.00',
+  );
+
+  await server.customer.post(`/customer/requests/${request.id}/cancel`);
+  await expect(job.money).toContainText('Comisión devueltaRD$640.00');
+  await expect(app.text('(809) 555-0142')).toHaveCount(0);
+  await expect(app.button('Completar')).toHaveCount(0);
+  await app.inspect('record-cancelled');
+});
+
+test('extras stop at five, can be withdrawn, and completing says what it ends', async ({
+  app,
+  post,
+  server,
+}) => {
+  const job = jobScreen(app);
+  const shop = await server.signUp({ balanceDop: 1000 });
+  const request = await post({}, REPAIR);
+  const quote = await winJob(server, shop, request, {
+    ...diagnosisAt(windowIn(2, 8)),
+    basis: 'firm',
+  });
+  for (const title of ['Aceite', 'Bujías', 'Correa', 'Filtro', 'Gomas'])
+    await shop.post(`/quotes/${quote.id}/extras`, { title, labourDop: 100 });
+  await app.openAs(shop, `quotes/${quote.id}`);
+  await expect(app.button('Proponer')).toBeDisabled();
+  await expect(app.text('Ya hay 5 adicionales')).toBeVisible();
+  await app.card('Correa').click();
+  await app.button('Retirar adicional').click();
+  await job.loseReply('**/extras/*/withdraw');
+  await job.confirm('Retirar');
+  await expect(app.card('Correa')).toContainText('Retirado');
+  await expect(app.button('Proponer')).toBeEnabled();
+
+  await app.button('Completar').click();
+  await expect(app.sheet).toContainText(
+    'Se retiran los 4 adicionales por aprobar: Aceite, Bujías, Filtro, Gomas.',
+  );
+  await expect(app.sheet).toContainText('Se cancela la visita');
+  await app.inspect('complete-question');
+  await job.loseReply('**/quotes/*/complete');
+  await job.confirm('Completar');
+  await expect(app.card('Gomas')).toContainText('Retirado');
+  await expect(app.text('Falta que el cliente confirme')).toBeVisible();
+});
+
+test('a quote starts from an earlier one, and a time that clashes is pointed out', async ({
+  app,
+  post,
+  server,
+}) => {
+  const job = jobScreen(app);
+  const shop = await server.signUp({ balanceDop: 1000 });
+  const earlier = await post({}, REPAIR);
+  await winJob(server, shop, earlier, {
+    labourTasks: [
+      { name: 'Cambiar pastillas', amountDop: 900 },
+      { name: 'Purgar frenos', amountDop: 400 },
+    ],
+    addedItems: [
+      { id: 'pads', name: 'Pastillas', quantity: 2, unit: 'juegos' },
+    ],
+    lines: [{ itemId: 'pads', inStock: true, unitPriceDop: 1200 }],
+    visitFeeDop: 300,
+    visit: { place: 'shop', windows: [windowIn(1, 8)] },
+  });
+  const request = await post({}, REPAIR);
+  await app.openAs(shop, `requests/${request.id}/quote`);
+  await app.button('Partir de una cotización anterior').click();
+  await app.inspect('earlier-quotes');
+  await app.sheet.getByRole('button', { name: earlier.title }).click();
+  await expect(app.field('Tarea 2')).toHaveValue('Purgar frenos');
+  await expect(app.editorFooter).toContainText('RD$4,000.00');
+
+  await app.button('Agregar un horario').click();
+  await app.radio('Mañana').click();
+  await expect(app.sheet).toContainText(
+    `Choca con otra visita: ${earlier.title}`,
+  );
+  await app.checkbox('8–10 a.m.').click();
+  await job.confirm('Listo');
+  await expect(
+    app.text(`Choca con otra visita: ${earlier.title}`),
+  ).toBeVisible();
+  await app.inspect('clash');
+  await app.send();
+  await expect(app.card(request.title)).toContainText('RD$4,000.00');
+});
