@@ -347,3 +347,36 @@ test('a quote starts from an earlier one, and a time that clashes is pointed out
   await app.send();
   await expect(app.card(request.title)).toContainText('RD$4,000.00');
 });
+
+test('findings cut off midway carry on from the photo that failed, and a lost reply still ends as done', async ({
+  app,
+  post,
+  server,
+}) => {
+  const job = jobScreen(app);
+  const shop = await server.signUp({ balanceDop: 500 });
+  const request = await post({ siteVisit: true }, REPAIR);
+  const quote = await winJob(server, shop, request, DIAGNOSIS);
+  await app.openAs(shop, `quotes/${quote.id}`);
+  await app.button('Anotar hallazgos').click();
+  await app.field('Qué encontraste').fill('Bomba de agua con fuga.');
+  await job.attach(...Array(7).fill(await cameraPhoto('tan')));
+  await expect(app.sheet).toContainText('6 de 6');
+  await job.inSheet('Quitar la foto 1').click();
+
+  let uploads = 0;
+  await app.page.route('**/photos', route =>
+    ++uploads === 3 ? route.abort() : route.continue(),
+  );
+  await job.inSheet('Enviar al cliente').click();
+  await expect(app.sheet).toContainText('Sin conexión');
+  await job.loseReply('**/visit/done');
+  await job.confirm('Enviar al cliente');
+  await expect(app.text('Bomba de agua con fuga.')).toBeVisible();
+  await expect(app.button('Proponer')).toBeEnabled();
+  expect(uploads).toBe(6);
+  expect((await quoteOn(shop, request)).visit.photos).toHaveLength(5);
+  await expect
+    .poll(() => app.page.evaluate(() => Object.keys(localStorage).join()))
+    .not.toContain('notes/findings');
+});

@@ -9,6 +9,7 @@ import {
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 import { statusAt } from '../components/dashboard/ClosedRequestCallout';
 import { ContactPanel } from '../components/dashboard/ContactPanel';
 import { OfferChips } from '../components/dashboard/OfferChips';
@@ -52,6 +53,9 @@ import { billOf } from '../utils/jobs/bill';
 import { writeJobRecord } from '../utils/jobs/sharedText';
 import { needsPicking } from '../utils/jobs/standing';
 
+/** On a narrower phone the two pinned buttons would stack and hide the job. */
+const FULL_LABELS_WIDTH = 360;
+
 function RecordView({
   quote,
   source,
@@ -62,6 +66,8 @@ function RecordView({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
+  const { width, fontScale } = useWindowDimensions();
+  const isNarrow = width / fontScale < FULL_LABELS_WIDTH;
   const share = useShareText();
   const businessName = useProfile().data?.businessName;
   const steps = useJobSteps(quote);
@@ -101,7 +107,10 @@ function RecordView({
         primary: { label: t('quote.again'), onPress: () => openEditor() },
       };
     return {
-      secondary: button('report', t('problem.title')),
+      secondary: button(
+        'report',
+        t(isNarrow ? 'problem.short' : 'problem.title'),
+      ),
       primary: button('complete', t('job.complete')),
     };
   }
@@ -119,7 +128,7 @@ function RecordView({
     ),
     button('noShow', t('visit.noShow')),
     visit?.status === 'no_show'
-      ? button('report', t('visit.reportNoShow'))
+      ? button('report', t('problem.short'))
       : undefined,
   ].filter(action => action !== undefined);
   const jobTitle = t(

@@ -1,5 +1,6 @@
 import type { ProviderQuote } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 import { writeAge, writeDay } from '../../utils/dates';
 import { hasVisitToday } from '../../utils/jobs/standing';
 import { writeVehicle } from '../../utils/wording';
@@ -35,7 +36,7 @@ export function QuoteHeading({
   return (
     <Column gap="xs">
       <Row apart wrap>
-        <AppText variant="strong" color="inkSoft">
+        <AppText variant="strong" color="inkSoft" style={sheet.subject}>
           {request.vehicle
             ? writeVehicle(request.vehicle)
             : t(`kind.${request.kind}`)}
@@ -55,3 +56,7 @@ export function QuoteHeading({
     </Column>
   );
 }
+
+const sheet = StyleSheet.create({
+  subject: { flexGrow: 1, flexBasis: 120 },
+});

@@ -43,7 +43,7 @@ export function PinnedRequest() {
             <AppText
               variant="headline"
               color="redDeep"
-              numberOfLines={1}
+              numberOfLines={2}
               maxFontSizeMultiplier={1.3}
             >
               {vehicle ? writeVehicle(vehicle) : title}

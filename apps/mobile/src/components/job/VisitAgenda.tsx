@@ -50,7 +50,7 @@ function AppointmentRow({
           <AppText variant="strong" numberOfLines={2}>
             {request.vehicle ? writeVehicle(request.vehicle) : request.title}
           </AppText>
-          <AppText variant="detail" color="inkFaint">
+          <AppText variant="detail" color="inkFaint" numberOfLines={2}>
             {joinFacts(
               details && t(`visitTimes.${details.place}`),
               details?.place === 'customer' ? request.areaLabel : contact?.name,

@@ -77,6 +77,11 @@ export function VisitTimeSheet({
             key={other}
             role="radio"
             label={writeRelativeDay(other, now)}
+            icon={
+              chosen.some(window => dayOf(window.startsAt) === other)
+                ? 'check'
+                : undefined
+            }
             chosen={other === day}
             onPress={() => setPicked(other)}
           />

@@ -130,7 +130,7 @@ export const visit = {
     'It is recorded and they are told. Afterwards you can reschedule or report the problem.',
   ],
   noShowConfirm: ['Anotar', 'Record it'],
-  reportNoShow: ['Reportar', 'Report it'],
+
   noShowReport: [
     'El cliente no se presentó a la visita ({{window}}).',
     'The customer did not show for the visit ({{window}}).',
@@ -167,6 +167,7 @@ export const extras = {
 
 export const problem = {
   title: ['Reportar problema', 'Report problem'],
+  short: ['Reportar', 'Report'],
   why: ['Qué pasó', 'What happened'],
   reason: {
     customer_unreachable: ['El cliente no responde', 'Customer unreachable'],
