@@ -45,9 +45,9 @@ test('a newcomer quotes a sample, accepts it as the customer, and finds it all a
         'RD$360.00',
       );
       await expect(customer.quote(BUSINESS)).toContainText('Aceptada');
-      await expect(customer.quote('Ferretería La Plomada (ejemplo)')).toContainText(
-        'No elegida',
-      );
+      await expect(
+        customer.quote('Ferretería La Plomada (ejemplo)'),
+      ).toContainText('No elegida');
     }
     await page
       .getByRole('status')

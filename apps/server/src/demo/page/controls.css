@@ -143,3 +143,10 @@ dialog {
 dialog::backdrop {
   background: #00000080;
 }
+
+.actions button {
+  padding-inline: 4px;
+}
+.wrap:has(> .star) {
+  gap: 0;
+}
