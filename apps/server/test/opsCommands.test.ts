@@ -1,0 +1,187 @@
+import { eq } from 'drizzle-orm';
+import { afterAll, beforeAll, expect, test } from 'vitest';
+import { runOps } from '../src/ops/cli/runOps';
+import { providers } from '../src/providers/tables';
+import { linesFor } from './support/client';
+import { startTestServer } from './support/server';
+
+let server;
+beforeAll(async () => {
+  server = await startTestServer();
+});
+afterAll(() => server.stop());
+
+async function run(args, environment = {}) {
+  const lines = [];
+  const write = line => lines.push(line);
+  const code = await runOps(
+    args,
+    { OPS_URL: server.url, ...environment },
+    { log: write, error: write },
+  );
+  return { code, text: lines.join('\n') };
+}
+
+async function ops(...args) {
+  const { code, text } = await run(args);
+  expect(code, text).toBe(0);
+  return text;
+}
+
+async function winJob(shop, request) {
+  const { id, ...posted } = request ?? (await server.postRequest());
+  return server.accept(
+    await shop.post('/quotes', {
+      requestId: id,
+      lines: linesFor(posted, 10_000),
+    }),
+  );
+}
+
+test('the commission is shown, and set as people type it', async () => {
+  expect(
+    await ops('commission', '--rate', '4,5%', '--minimum', 'RD$1,200.50'),
+  ).toContain('4.5%, with a minimum of RD$1,200.50');
+  expect(await ops('commission', '--rate', '0')).toContain(' 0%');
+  await ops('commission', '--rate', '5', '--minimum', '50');
+  expect(await ops('commission')).toContain('5%, with a minimum of RD$50.00');
+  expect(await ops('audit')).toMatch(
+    /PATCH \/ops\/settings.*minCommissionDop: 1200.5/s,
+  );
+});
+
+test.each([
+  [['commission', '--minimum', '1.500'], 'Write 1,500.00 or 1.50'],
+  [['commission', '--rate', '101'], 'commissionPercent'],
+  [['review', '12'], 'Give the whole id'],
+  [['review', crypto.randomUUID()], 'Not found'],
+  [['void', crypto.randomUUID()], '--note'],
+  [['reports', '--status', 'late'], 'status'],
+  [['debtors', '--limit', 'all'], 'limit'],
+  [['debtors', '--url', 'nowhere'], 'No answer from nowhere'],
+  [['debtors'], 'Set OPS_API_KEY', { OPS_API_KEY: 'wrong' }],
+])('%j fails and says why', async (args, reason, environment = {}) => {
+  expect(await run(args, environment)).toEqual({
+    code: 1,
+    text: expect.stringContaining(reason),
+  });
+});
+
+test('a report is listed without its control characters, reviewed and resolved', async () => {
+  const shop = await server.signUp({ balanceDop: 1000 });
+  const { id: quoteId } = await winJob(shop);
+  const { id } = await shop.post('/reports', {
+    quoteId,
+    reason: 'other',
+    text: 'No\u009b2J\rpaga\u202enada',
+  });
+  expect(await ops('reports')).toContain('No 2J paga nada');
+  expect(await ops('review', id)).toContain('reviewing');
+  expect(
+    await ops('resolve', id, 'resume', '--refund', '120.50', '--note', 'Listo'),
+  ).toContain('RD$120.50 refunded');
+  expect(await shop.balance()).toBe(620.5);
+  expect(await ops('reports')).toBe('None.');
+  expect(await ops('reports', '--status', 'resolved')).toContain(id);
+  expect(await ops('void', quoteId, '--note', 'Duplicado')).toContain(
+    'RD$500.00',
+  );
+  expect(await shop.balance()).toBe(1000);
+});
+
+test('providers are found by name, phone or id, a page at a time, and given badges', async () => {
+  const { profile } = await server.signUp({
+    businessName: 'Ñandú Álvarez',
+    phone: '8095550120',
+  });
+  await server.signUp({ businessName: 'Ñandú Báez' });
+  for (const search of [
+    ['nandu', 'ALV'],
+    ['(809)', '555-0120'],
+    [profile.id],
+  ]) {
+    const found = await ops('providers', ...search);
+    expect(found).toContain(profile.id);
+    expect(found).not.toContain('Báez');
+  }
+  expect(await ops('providers', '%')).toBe('None.');
+  expect(await ops('providers', 'ñandú', '--limit', '1')).toMatch(
+    /Álvarez.*--cursor 1$/s,
+  );
+  expect(
+    await ops('providers', 'ñandú', '--limit', '1', '--cursor', '1'),
+  ).toMatch(/Báez.*┘$/s);
+  expect(await ops('grant-badge', profile.id, 'verified')).toContain(
+    'verified',
+  );
+  expect(await ops('remove-badge', profile.id, 'verified')).not.toContain(
+    'verified',
+  );
+});
+
+test('a debtor is listed until they top up', async () => {
+  const request = await server.postRequest();
+  const shop = await server.signUp({ requestId: request.id });
+  await winJob(shop, request);
+  expect(await ops('debtors')).toContain('−RD$500.00');
+  await server.topUp(shop, 500);
+  expect(await ops('debtors')).toBe('None.');
+});
+
+test("late cancellations carry their provider's count on every page", async () => {
+  const shop = await server.signUp({ balanceDop: 2000 });
+  const cancel = job =>
+    server.customer.post(`/customer/requests/${job.requestId}/cancel`);
+  const [prompt, ...late] = [
+    await winJob(shop),
+    await winJob(shop),
+    await winJob(shop),
+  ];
+  await cancel(prompt);
+  await server.advanceClock(48 * 3600);
+  for (const job of late) await cancel(job);
+  const { items, nextCursor } = await server.ops.get(
+    '/ops/late-cancellations?limit=1',
+  );
+  expect(items).toMatchObject([
+    {
+      quoteId: late[1].id,
+      providerCount: 2,
+      reason: 'hours_passed',
+      refundedDop: 500,
+    },
+  ]);
+  const rest = await ops('late-cancellations', '--cursor', nextCursor);
+  expect(rest).toMatch(new RegExp(`│ 2 .*${late[0].id}`, 's'));
+  expect(rest).not.toContain(prompt.id);
+});
+
+test('only deletions that leave money or a live job are listed', async () => {
+  const shops = [
+    await server.signUp({ balanceDop: 500 }),
+    await server.signUp({ balanceDop: 300 }),
+    await server.signUp(),
+  ];
+  const job = await winJob(shops[0]);
+  for (const shop of shops) await shop.post('/account/deletion');
+  const listed = await ops('deletions');
+  expect(listed).toContain(job.id);
+  expect(listed).toContain('RD$300.00');
+  expect(listed).not.toContain(shops[2].profile.id);
+});
+
+test('reconcile fails while a balance differs from its ledger', async () => {
+  const { id } = (await server.signUp()).profile;
+  const setBalance = balance =>
+    server.services.db
+      .update(providers)
+      .set({ balance })
+      .where(eq(providers.id, id));
+  await setBalance(1);
+  expect(await run(['reconcile'])).toEqual({
+    code: 1,
+    text: expect.stringContaining(id),
+  });
+  await setBalance(0);
+  expect(await ops('reconcile')).toBe('The books are in order.');
+});
