@@ -18,7 +18,10 @@ const jpegSchema = z
 async function readUpload(request: FastifyRequest) {
   const part = request.isMultipart() ? await request.file() : undefined;
   if (part?.fieldname !== 'file') throw invalidField('file', 'required');
-  return cleanPhoto(await part.toBuffer());
+  const bytes = await part.toBuffer();
+  // toBuffer misses a cut that falls at the end of a chunk.
+  if (part.file.truncated) throw new Refusal('too_large');
+  return cleanPhoto(bytes);
 }
 
 function checkAccess(caller: Caller, photo: PhotoRow) {
