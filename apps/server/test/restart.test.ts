@@ -1,0 +1,44 @@
+import { mkdtemp, rm } from 'node:fs/promises';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import { expect, onTestFinished, test } from 'vitest';
+import { createTestDatabase } from './support/database';
+import { DAY, uploadPhoto, withScenes } from './support/scenes';
+import { startTestServer } from './support/server';
+
+test('sessions, money, photos, keys and the clock survive a restart, and work that fell due is done', async () => {
+  const folder = await mkdtemp(join(tmpdir(), 'cotiza-restart-'));
+  onTestFinished(() => rm(folder, { recursive: true }));
+  const storage = process.env.TEST_DATABASE_URL
+    ? { DATABASE_URL: await createTestDatabase() }
+    : { DATA_DIR: folder };
+  const topUp = [
+    '/wallet/topups',
+    { amountDop: 300 },
+    { 'idempotency-key': 'kept' },
+  ];
+
+  const before = withScenes(await startTestServer(storage));
+  const { provider, path, read } = await before.won();
+  const unanswered = await before.sent({ provider });
+  const [job, photo, started] = [
+    await read(),
+    await uploadPhoto(provider),
+    await provider.post(...topUp),
+  ];
+  await before.skip(5 * DAY);
+  await before.stop();
+
+  const after = withScenes(await startTestServer(storage));
+  onTestFinished(after.stop);
+  const shop = after.as(provider.token);
+  expect(await shop.get(path)).toEqual(job);
+  expect(await shop.get(photo)).toBeInstanceOf(Buffer);
+  expect(await shop.post(...topUp)).toEqual(started);
+  await after.callBack(started.transaction, 'succeeded');
+  expect((await shop.get('/wallet')).balanceDop).toBe(800);
+  await expect
+    .poll(() => shop.get(unanswered.path), { timeout: 20_000 })
+    .toMatchObject({ status: 'expired' });
+  await after.expectBooksToAgree();
+}, 180_000);
