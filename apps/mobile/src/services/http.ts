@@ -13,7 +13,7 @@ export function authorise(next: typeof session) {
   session = next;
 }
 
-export const authHeaders = (): Record<string, string> =>
+const authHeaders = (): Record<string, string> =>
   session ? { Authorization: `Bearer ${session.token}` } : {};
 
 function toFailure({ response }: AxiosError<{ error?: RefusalBody } | null>) {

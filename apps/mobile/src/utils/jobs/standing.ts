@@ -38,7 +38,7 @@ export const allowsOnVisit = (
   visit !== null &&
   allows(VISIT_MOVES[move], visit.status);
 
-export const pendingExtras = (quote: ProviderQuote) =>
+const pendingExtras = (quote: ProviderQuote) =>
   quote.extras.filter(extra => extra.status === 'pending');
 
 export const takesExtras = (quote: ProviderQuote) =>
