@@ -18,7 +18,7 @@ export const allDraftsDropped = createAction('drafts/allDropped');
 
 export const draftsSlice = createSlice({
   name: 'drafts',
-  initialState: {} as Record<string, Draft>,
+  initialState: (): Record<string, Draft> => ({}),
   reducers: {
     /** `rows` are merged in; any other field is replaced. Changed contents need a new send key. */
     draftEdited(
@@ -63,7 +63,7 @@ export const draftsSlice = createSlice({
 /** The request behind each draft, so that it opens offline. Apart, so that a keystroke does not rewrite it. */
 export const draftRequestsSlice = createSlice({
   name: 'draftRequests',
-  initialState: {} as Record<string, PostedRequest>,
+  initialState: (): Record<string, PostedRequest> => ({}),
   reducers: {},
   extraReducers: builder =>
     builder

@@ -3,7 +3,7 @@ import { createSlice, type PayloadAction } from '@reduxjs/toolkit';
 /** Small things that must outlive a killed app, such as a half-written form. Read them with `useNote`. */
 export const notesSlice = createSlice({
   name: 'notes',
-  initialState: {} as Record<string, unknown>,
+  initialState: (): Record<string, unknown> => ({}),
   reducers: {
     noteWritten(
       state,

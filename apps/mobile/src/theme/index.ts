@@ -45,6 +45,8 @@ export const column: ViewStyle = {
   maxWidth: 640,
   alignSelf: 'center',
 };
+/** For a field that shows its own focus, in place of the browser's ring. */
+export const noFocusRing = { outlineStyle: 'solid', outlineWidth: 0 } as const;
 export const cardShadow = '0 1px 3px rgba(0, 0, 0, 0.06)';
 export const floatingShadow = '0 4px 16px rgba(0, 0, 0, 0.25)';
 

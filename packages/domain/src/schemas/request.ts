@@ -73,12 +73,7 @@ export const newRequestSchema = z
   .refine(request => isWork(request.kind) || !request.siteVisit, {
     path: ['siteVisit'],
     error: 'work_only',
-  })
-  .refine(
-    request =>
-      request.vehicle !== null || !['parts', 'repair'].includes(request.kind),
-    { path: ['vehicle'], error: 'required' },
-  );
+  });
 export type NewRequest = z.output<typeof newRequestSchema>;
 
 export const REQUEST_STATES = [

@@ -9,7 +9,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import OTPTextView from 'react-native-otp-textinput';
-import { colors, radii, space, typography } from '../../theme';
+import { colors, noFocusRing, radii, space, typography } from '../../theme';
 
 interface Props {
   code: string;
@@ -86,6 +86,6 @@ const sheet = StyleSheet.create({
     height: '100%',
     opacity: 0.02,
     color: colors.clear,
-    outlineWidth: 0,
+    ...noFocusRing,
   },
 });

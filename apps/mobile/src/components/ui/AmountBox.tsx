@@ -2,7 +2,14 @@ import { formatAmount, parseAmount } from '@cotiza/domain';
 import { useState, type Ref } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput, useWindowDimensions } from 'react-native';
-import { colors, radii, space, TOUCH_SIZE, typography } from '../../theme';
+import {
+  colors,
+  noFocusRing,
+  radii,
+  space,
+  TOUCH_SIZE,
+  typography,
+} from '../../theme';
 import { selectOnFocus } from './selectOnFocus';
 
 interface Props {
@@ -95,7 +102,7 @@ const sheet = StyleSheet.create({
     borderRadius: radii.row,
     color: colors.ink,
     backgroundColor: colors.card,
-    outlineWidth: 0,
+    ...noFocusRing,
   },
   marked: {
     borderColor: colors.red,

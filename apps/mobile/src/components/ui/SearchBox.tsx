@@ -44,6 +44,5 @@ const sheet = StyleSheet.create({
     minHeight: TOUCH_SIZE - 2,
     paddingVertical: 0,
     color: colors.ink,
-    outlineWidth: 0,
   },
 });

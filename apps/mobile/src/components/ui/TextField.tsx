@@ -1,6 +1,6 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, radii, space, typography } from '../../theme';
+import { colors, noFocusRing, radii, space, typography } from '../../theme';
 import { AppText } from './AppText';
 import { Column } from './Flex';
 import { FieldError } from './FieldError';
@@ -81,7 +81,7 @@ const sheet = StyleSheet.create({
     borderRadius: radii.row,
     color: colors.ink,
     backgroundColor: colors.card,
-    outlineWidth: 0,
+    ...noFocusRing,
   },
   tall: { minHeight: 96, paddingVertical: space.lg, textAlignVertical: 'top' },
   marked: {
