@@ -18,7 +18,6 @@ import { BillView } from '../components/job/BillView';
 import { ExtrasSection } from '../components/job/ExtrasSection';
 import { JobFormSheet } from '../components/job/JobFormSheet';
 import { JobQuestions } from '../components/job/JobQuestions';
-import { LinkPanel } from '../components/ui/LinkPanel';
 import { MoneyGrid } from '../components/job/MoneyGrid';
 import { OutcomePanels } from '../components/job/OutcomePanels';
 import { ReportPanel } from '../components/job/ReportPanel';
@@ -27,16 +26,14 @@ import { ScheduleSheet } from '../components/job/ScheduleSheet';
 import { TermsPanel } from '../components/job/TermsPanel';
 import { TimelinePanel } from '../components/job/TimelinePanel';
 import { VisitPanel } from '../components/job/VisitPanel';
-import {
-  AwaitingView,
-  StaleBanner,
-  type Loadable,
-} from '../components/layout/LoadStates';
+import { AwaitingScreen } from '../components/layout/AwaitingScreen';
+import { StaleBanner, type Loadable } from '../components/layout/LoadStates';
 import { ScreenFrame, ScrollBody } from '../components/layout/ScreenFrame';
 import { TopBar } from '../components/layout/TopBar';
 import type { ButtonAction } from '../components/ui/ActionButton';
 import { ButtonPair, type Actions } from '../components/ui/ButtonPair';
 import { GlyphButton } from '../components/ui/GlyphButton';
+import { LinkPanel } from '../components/ui/LinkPanel';
 import { Divider, Panel } from '../components/ui/Panel';
 import { SectionHead } from '../components/ui/SectionHead';
 import { useMarkNoticesRead, useProfile } from '../hooks/useAccount';
@@ -264,8 +261,6 @@ export function QuoteRecordScreen({ route }: ScreenProps<'QuoteRecord'>) {
   return quote ? (
     <RecordView key={quoteId} quote={quote} source={source} />
   ) : (
-    <ScreenFrame head={<TopBar title={t('quote.title')} />}>
-      <AwaitingView source={source} />
-    </ScreenFrame>
+    <AwaitingScreen title={t('quote.title')} source={source} />
   );
 }
