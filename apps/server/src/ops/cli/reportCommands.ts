@@ -11,9 +11,13 @@ import { listing, type Desk } from './desk';
 import { dominicanTime, tableOf, type Columns } from './output';
 
 const REPORT_COLUMNS: Columns<ProblemReport> = {
-  Report: row => [row.id, dominicanTime(row.createdAt), row.requestTitle],
+  Report: row => [
+    row.id,
+    dominicanTime(row.createdAt),
+    row.requestTitle,
+    `by ${row.providerId}`,
+  ],
   Problem: row => [row.reason, row.text, row.photoUrl],
-  Provider: row => row.providerId,
   Status: row => [
     row.status,
     row.outcome,
