@@ -2,6 +2,7 @@ import {
   COUNTRY_BOUNDS,
   distanceKm,
   EARTH_RADIUS_KM,
+  LIMITS,
   matchesFilter,
   toRadians,
   type Day,
@@ -22,25 +23,53 @@ interface Cell {
   centre: GeoPoint;
   /** Oldest first. */
   entries: FeedEntry[];
+  /** Each entry's `seq` and variety again, side by side in memory, which is far quicker to scan. */
+  seqs: number[];
+  varieties: number[];
 }
 
+/** What a request is, wherever it is. There are a few dozen. */
+type Variety = Pick<Filterable, 'specialty' | 'fulfilment'>;
+
 const CELL_DEGREES = 0.05;
-const KM_PER_DEGREE = toRadians(EARTH_RADIUS_KM);
+const CELL_HEIGHT_KM = toRadians(CELL_DEGREES) * EARTH_RADIUS_KM;
+/** Cells narrow to the north. None within reach of the country is narrower than this. */
+const CELL_WIDTH_KM =
+  CELL_HEIGHT_KM * Math.cos(toRadians(COUNTRY_BOUNDS.north + 1));
 /** No point of a cell is farther than this from its centre. */
-const CELL_REACH_KM = CELL_DEGREES * KM_PER_DEGREE * Math.SQRT1_2;
-const { south, north, west, east } = COUNTRY_BOUNDS;
-/** A degree of longitude is shortest at the country's northern edge. */
-const KM_PER_DEGREE_EAST = KM_PER_DEGREE * Math.cos(toRadians(north + 1));
+const CELL_REACH_KM = CELL_HEIGHT_KM * Math.SQRT1_2;
 
 const stepsTo = (degrees: number) => Math.floor(degrees / CELL_DEGREES);
 const keyOf = (row: number, column: number) => row * 10_000 + column;
 
-/** How many of the entries are older than `seq`. */
-function countBefore(entries: FeedEntry[], seq: number) {
-  let [low, high] = [0, entries.length];
+/** Steps from a cell to those around it, nearest first, each with the gap between the two. */
+function listNeighbours() {
+  const most = Math.ceil(LIMITS.maxRadiusKm / CELL_WIDTH_KM);
+  const steps = Array.from(
+    { length: 2 * most + 1 },
+    (_, index) => index - most,
+  );
+  const between = (step: number) => Math.max(Math.abs(step) - 1, 0);
+  return steps
+    .flatMap(up =>
+      steps.map(right => ({
+        step: keyOf(up, right),
+        gapKm: Math.hypot(
+          between(up) * CELL_HEIGHT_KM,
+          between(right) * CELL_WIDTH_KM,
+        ),
+      })),
+    )
+    .sort((a, b) => a.gapKm - b.gapKm);
+}
+const NEIGHBOURS = listNeighbours();
+
+/** How many of the ascending `seqs` come before `seq`. */
+function countBefore(seqs: number[], seq: number) {
+  let [low, high] = [0, seqs.length];
   while (low < high) {
     const middle = (low + high) >>> 1;
-    if (entries[middle]!.seq < seq) low = middle + 1;
+    if (seqs[middle]! < seq) low = middle + 1;
     else high = middle;
   }
   return low;
@@ -49,60 +78,84 @@ function countBefore(entries: FeedEntry[], seq: number) {
 /** Open requests by map square. It only narrows the search: `matchesFilter` decides. */
 export class FeedGrid {
   private readonly cells = new Map<number, Cell>();
+  private readonly varieties: Variety[] = [];
+  private readonly varietyNumbers = new Map<string, number>();
 
   /** Adds, replaces or, given no entry, removes a request. A request never moves. */
   set(
     { seq, areaLat, areaLng }: Pick<FeedEntry, 'seq' | 'areaLat' | 'areaLng'>,
     entry: FeedEntry | null,
   ) {
-    const [row, column] = [stepsTo(areaLat), stepsTo(areaLng)];
+    const { entries, seqs, varieties } = this.cellAt(
+      stepsTo(areaLat),
+      stepsTo(areaLng),
+    );
+    const place = countBefore(seqs, seq);
+    const held = seqs[place] === seq ? 1 : 0;
+    const added = entry ? [entry] : [];
+    entries.splice(place, held, ...added);
+    seqs.splice(place, held, ...added.map(() => seq));
+    varieties.splice(place, held, ...added.map(one => this.varietyOf(one)));
+  }
+
+  /** Up to `count` matches that are older than the cursor and still open today, newest first. */
+  newest(query: FeedQuery, today: Day, count: number) {
+    const { lat, lng, radius, cursor = Infinity } = query;
+    const isWanted = this.varieties.map(({ specialty, fulfilment }) =>
+      matchesFilter(
+        { areaLat: lat, areaLng: lng, fulfilment, specialty },
+        query,
+      ),
+    );
+    if (!isWanted.includes(true)) return [];
+
+    const home = keyOf(stepsTo(lat), stepsTo(lng));
+    const found: FeedEntry[] = [];
+    // Once `count` are found, nothing older than the oldest of them can get in.
+    let floor = 0;
+    for (const { step, gapKm } of NEIGHBOURS) {
+      if (gapKm > radius) break;
+      const cell = this.cells.get(home + step);
+      if (!cell || (cell.seqs.at(-1) ?? 0) <= floor) continue;
+      if (distanceKm(query, cell.centre) > radius + CELL_REACH_KM) continue;
+      const { entries, seqs, varieties } = cell;
+      for (let at = countBefore(seqs, cursor) - 1; at >= 0; at--) {
+        if (seqs[at]! < floor) break;
+        if (!isWanted[varieties[at]!]) continue;
+        const entry = entries[at]!;
+        if (!matchesFilter(entry, query) || entry.closesOn < today) continue;
+        found.splice(
+          found.findLastIndex(({ seq }) => seq > entry.seq) + 1,
+          0,
+          entry,
+        );
+        if (found.length > count) found.pop();
+        if (found.length === count) floor = found.at(-1)!.seq;
+      }
+    }
+    return found;
+  }
+
+  private cellAt(row: number, column: number) {
     const cell = this.cells.get(keyOf(row, column)) ?? {
       centre: {
         lat: (row + 0.5) * CELL_DEGREES,
         lng: (column + 0.5) * CELL_DEGREES,
       },
       entries: [],
+      seqs: [],
+      varieties: [],
     };
     this.cells.set(keyOf(row, column), cell);
-    const place = countBefore(cell.entries, seq);
-    const held = cell.entries[place]?.seq === seq ? 1 : 0;
-    cell.entries.splice(place, held, ...(entry ? [entry] : []));
+    return cell;
   }
 
-  /** Up to `count` matches that are older than the cursor and still open today, newest first. */
-  newest(query: FeedQuery, today: Day, count: number) {
-    const found: FeedEntry[] = [];
-    // Once `count` are found, nothing older than the oldest of them can get in.
-    let floor = 0;
-    for (const { centre, entries } of this.cellsAround(query)) {
-      if ((entries.at(-1)?.seq ?? 0) <= floor) continue;
-      if (distanceKm(query, centre) > query.radius + CELL_REACH_KM) continue;
-      const before = countBefore(entries, query.cursor ?? Infinity);
-      for (let index = before - 1; index >= 0; index--) {
-        const entry = entries[index]!;
-        if (entry.seq < floor) break;
-        if (!matchesFilter(entry, query) || entry.closesOn < today) continue;
-        found.splice(countBefore(found, entry.seq), 0, entry);
-        if (found.length > count) found.shift();
-        if (found.length === count) floor = found[0]!.seq;
-      }
-    }
-    return found.reverse();
-  }
-
-  private cellsAround({ lat, lng, radius }: FeedQuery) {
-    const [tall, wide] = [radius / KM_PER_DEGREE, radius / KM_PER_DEGREE_EAST];
-    const firstRow = stepsTo(Math.max(lat - tall, south));
-    const lastRow = stepsTo(Math.min(lat + tall, north));
-    const firstColumn = stepsTo(Math.max(lng - wide, west));
-    const lastColumn = stepsTo(Math.min(lng + wide, east));
-    const around: Cell[] = [];
-    for (let row = firstRow; row <= lastRow; row++) {
-      for (let column = firstColumn; column <= lastColumn; column++) {
-        const cell = this.cells.get(keyOf(row, column));
-        if (cell) around.push(cell);
-      }
-    }
-    return around;
+  private varietyOf({ specialty, fulfilment }: Variety) {
+    const name = [specialty, ...fulfilment.toSorted()].join();
+    const number =
+      this.varietyNumbers.get(name) ??
+      this.varieties.push({ specialty, fulfilment }) - 1;
+    this.varietyNumbers.set(name, number);
+    return number;
   }
 }
