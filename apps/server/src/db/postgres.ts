@@ -47,11 +47,15 @@ export async function openPostgres(
   await migrateAlone(pool, migrationsFolder);
 
   const db = over(pool);
+  // One Drizzle for each connection, so that it keeps the queries it has built.
+  const byClient = new WeakMap<pg.PoolClient, typeof db>();
   // Drizzle never returns a connection whose BEGIN failed, so outages would use up the pool.
   db.transaction = async (work, options) => {
     const client = await pool.connect();
     try {
-      return await over(client).transaction(work, options);
+      const connection = byClient.get(client) ?? over(client);
+      byClient.set(client, connection);
+      return await connection.transaction(work, options);
     } finally {
       client.release();
     }

@@ -1,21 +1,33 @@
 import type { Badge, FeedFilter, ProfileChanges } from '@cotiza/domain';
-import { eq, inArray } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
+import { builtOnce, isAmong } from '../db/builtOnce';
 import type { Database } from '../db/database';
 import { found, Refusal } from '../refusal';
 import type { Tx } from '../services';
 import { providers, type ProviderRow } from './tables';
 
+const selectProvider = builtOnce(db =>
+  db
+    .select()
+    .from(providers)
+    .where(eq(providers.id, sql.placeholder('id'))),
+);
+
 export const findProvider = async (db: Database, id: string) =>
-  found(await db.select().from(providers).where(eq(providers.id, id)));
+  found(await selectProvider(db).execute({ id }));
+
+const lockInOrder = builtOnce(db =>
+  db
+    .select()
+    .from(providers)
+    .where(isAmong(providers.id, 'ids'))
+    .orderBy(providers.id)
+    .for('no key update'),
+);
 
 /** Locks come in one order everywhere: the request, its quotes, then providers by id, all at once. */
 export const lockProviders = (tx: Tx, ids: string[]) =>
-  tx.db
-    .select()
-    .from(providers)
-    .where(inArray(providers.id, ids))
-    .orderBy(providers.id)
-    .for('no key update');
+  lockInOrder(tx.db).execute({ ids });
 
 export const lockProvider = async (tx: Tx, id: string) =>
   found(await lockProviders(tx, [id]));

@@ -1,5 +1,6 @@
 import { isUnderWay } from '@cotiza/domain';
-import { and, eq } from 'drizzle-orm';
+import { and, eq, sql } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
 import { found, Refusal } from '../refusal';
 import { requests, type RequestRow } from '../requests/tables';
 import type { Tx } from '../services';
@@ -11,40 +12,56 @@ export interface Deal {
   quote: QuoteRow;
 }
 
+/** The quote `quoteId`, if it is `providerId`'s or that is null. */
+export const thisQuote = and(
+  eq(quotes.id, sql.placeholder('quoteId')),
+  eq(
+    quotes.providerId,
+    sql`coalesce(${sql.placeholder('providerId')}, ${quotes.providerId})`,
+  ),
+);
+
+const lockItsRequest = builtOnce(db =>
+  db
+    .select()
+    .from(requests)
+    .where(
+      eq(
+        requests.id,
+        db.select({ id: quotes.requestId }).from(quotes).where(thisQuote),
+      ),
+    )
+    .for('no key update'),
+);
+
+const lockQuote = builtOnce(db =>
+  db.select().from(quotes).where(thisQuote).for('no key update'),
+);
+
 /** Locks the request before the quote; the other order deadlocks. Another provider's quote is not found. */
 export async function lockDeal(
-  tx: Tx,
+  { db }: Tx,
   quoteId: string,
-  providerId?: string,
+  providerId: string | null = null,
 ): Promise<Deal> {
-  const thisQuote = and(
-    eq(quotes.id, quoteId),
-    providerId ? eq(quotes.providerId, providerId) : undefined,
-  );
-  const itsRequest = tx.db
-    .select({ id: quotes.requestId })
-    .from(quotes)
-    .where(thisQuote);
   const request = found(
-    await tx.db
-      .select()
-      .from(requests)
-      .where(eq(requests.id, itsRequest))
-      .for('no key update'),
+    await lockItsRequest(db).execute({ quoteId, providerId }),
   );
-  const quote = found(
-    await tx.db.select().from(quotes).where(thisQuote).for('no key update'),
-  );
+  const quote = found(await lockQuote(db).execute({ quoteId, providerId }));
   return { request, quote };
 }
 
-/** The caller holds the request's lock, which every change to its quotes takes first. */
-export const quotesOn = (tx: Tx, requestId: string) =>
-  tx.db
+const selectQuotesOn = builtOnce(db =>
+  db
     .select()
     .from(quotes)
-    .where(eq(quotes.requestId, requestId))
-    .orderBy(quotes.seq);
+    .where(eq(quotes.requestId, sql.placeholder('requestId')))
+    .orderBy(quotes.seq),
+);
+
+/** The caller holds the request's lock, which every change to its quotes takes first. */
+export const quotesOn = (tx: Tx, requestId: string) =>
+  selectQuotesOn(tx.db).execute({ requestId });
 
 export function requireUnderWay(quote: QuoteRow) {
   if (!isUnderWay(quote.status)) throw new Refusal('wrong_state');

@@ -1,5 +1,6 @@
 import type { PageQuery } from '@cotiza/domain';
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { builtOnce, isAmong } from '../db/builtOnce';
 import type { Database } from '../db/database';
 import { cutPage, newestFirst } from '../db/paging';
 import { events } from '../events/tables';
@@ -9,16 +10,11 @@ import { found } from '../refusal';
 import { reports } from '../reports/tables';
 import { requests } from '../requests/tables';
 import { visits } from '../visits/tables';
+import { thisQuote } from './deals';
 import { quotes, reviews } from './tables';
 
-/** A page of quotes, each with everything that either party is shown of it. */
-export async function readQuoteRecords(
-  db: Database,
-  which: SQL | undefined,
-  query: PageQuery,
-) {
-  const { after, order, take } = newestFirst(quotes.seq, query);
-  const rows = await db
+const selectQuotes = (db: Database) =>
+  db
     .select({
       quote: quotes,
       request: requests,
@@ -30,21 +26,26 @@ export async function readQuoteRecords(
     .innerJoin(requests, eq(requests.id, quotes.requestId))
     .innerJoin(providers, eq(providers.id, quotes.providerId))
     .leftJoin(visits, eq(visits.quoteId, quotes.id))
-    .leftJoin(reviews, eq(reviews.quoteId, quotes.id))
-    .where(and(which, after))
-    .orderBy(order)
-    .limit(take);
-  const { items, nextCursor } = cutPage(rows, query, row => row.quote.seq);
+    .leftJoin(reviews, eq(reviews.quoteId, quotes.id));
 
-  const ids = items.map(row => row.quote.id);
+const selectQuote = builtOnce(db => selectQuotes(db).where(thisQuote));
+
+const selectEvents = builtOnce(db =>
+  db
+    .select()
+    .from(events)
+    .where(isAmong(events.quoteId, 'ids'))
+    .orderBy(events.seq),
+);
+
+/** Completes each quote with everything that either party is shown of it. */
+async function withHistories(
+  db: Database,
+  rows: Awaited<ReturnType<typeof selectQuotes>>,
+) {
+  const ids = rows.map(row => row.quote.id);
   const allEvents =
-    ids.length > 0
-      ? await db
-          .select()
-          .from(events)
-          .where(inArray(events.quoteId, ids))
-          .orderBy(events.seq)
-      : [];
+    ids.length > 0 ? await selectEvents(db).execute({ ids }) : [];
   // Every extra and report leaves an event, so most pages need neither query.
   const allExtras = allEvents.some(event => event.extraId)
     ? await db
@@ -61,7 +62,7 @@ export async function readQuoteRecords(
         .orderBy(reports.seq)
     : [];
 
-  const records = items.map(row => {
+  return rows.map(row => {
     const isItsOwn = ({ quoteId }: { quoteId: string | null }) =>
       quoteId === row.quote.id;
     return {
@@ -71,20 +72,28 @@ export async function readQuoteRecords(
       report: allReports.findLast(isItsOwn),
     };
   });
-  return { items: records, nextCursor };
 }
-export type QuoteRecord = Awaited<
-  ReturnType<typeof readQuoteRecords>
->['items'][number];
+export type QuoteRecord = Awaited<ReturnType<typeof withHistories>>[number];
+
+export async function readQuoteRecords(
+  db: Database,
+  which: SQL | undefined,
+  query: PageQuery,
+) {
+  const { after, order, take } = newestFirst(quotes.seq, query);
+  const rows = await selectQuotes(db)
+    .where(and(which, after))
+    .orderBy(order)
+    .limit(take);
+  const { items, nextCursor } = cutPage(rows, query, row => row.quote.seq);
+  return { items: await withHistories(db, items), nextCursor };
+}
 
 export async function readQuoteRecord(
   db: Database,
   quoteId: string,
-  providerId?: string,
+  providerId: string | null = null,
 ) {
-  const which = and(
-    eq(quotes.id, quoteId),
-    providerId ? eq(quotes.providerId, providerId) : undefined,
-  );
-  return found((await readQuoteRecords(db, which, { limit: 1 })).items);
+  const rows = await selectQuote(db).execute({ quoteId, providerId });
+  return found(await withHistories(db, rows));
 }

@@ -42,19 +42,20 @@ async function identify(
 function deliver(io: Sockets, announcement: Announcement) {
   const listeners = io.of('/').sockets;
   switch (announcement.kind) {
-    case 'requestPosted':
-      for (const socket of listeners.values()) {
-        if (
-          socket.data.alerts &&
-          matchesFilter(announcement.request, socket.data.alerts)
-        ) {
-          socket.emit('request:new', {
-            requestId: announcement.request.id,
-            status: 'open',
-          });
-        }
-      }
+    case 'requestPosted': {
+      const { request } = announcement;
+      const matching = [...listeners.values()]
+        .filter(
+          ({ data }) => data.alerts && matchesFilter(request, data.alerts),
+        )
+        .map(socket => socket.id);
+      // One broadcast is encoded once. With no rooms named it would go to everyone.
+      if (matching.length > 0)
+        io.local
+          .to(matching)
+          .emit('request:new', { requestId: request.id, status: 'open' });
       return;
+    }
     case 'quoteChanged': {
       const provider = io.local.to(announcement.providerId);
       if (announcement.hint.event === 'quote_accepted')
