@@ -111,6 +111,33 @@ test('ids in capitals and blank filters mean what their plain forms do', async (
   ).toMatchObject({ status: 'approved' });
 });
 
+test('what follows from a cancellation is put down to nobody, and is not news of its own', async () => {
+  const request = await server.postRequest({}, REPAIR);
+  const shop = await server.signUp({ balanceDop: 1000 });
+  const quote = await shop.post('/quotes', {
+    requestId: request.id,
+    labourDop: 500,
+    visitFeeDop: 300,
+  });
+  await server.accept(quote);
+  await shop.post(`/quotes/${quote.id}/extras`, {
+    title: 'Discos',
+    labourDop: 900,
+  });
+  await server.customer.post(`/customer/requests/${request.id}/cancel`);
+
+  expect(
+    (await shop.get(`/quotes/${quote.id}`)).timeline.slice(-3),
+  ).toMatchObject([
+    { type: 'quote_cancelled', actor: 'customer' },
+    { type: 'extra_withdrawn', actor: 'system' },
+    { type: 'visit_cancelled', actor: 'system' },
+  ]);
+  expect(
+    (await shop.get('/notifications')).items.map(notice => notice.type),
+  ).toEqual(['quote_cancelled', 'quote_accepted']);
+});
+
 test('the OpenAPI document is generated from the routes', async () => {
   const { paths } = await server.anyone.get('/openapi.json');
   expect(paths['/quotes'].post.security).toEqual([{ provider: [] }]);

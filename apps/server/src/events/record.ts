@@ -7,16 +7,19 @@ interface Happening {
   event: EventType;
   actor: Actor;
   extraId?: string;
+  /** It followed from another event, which is the one that the provider is told of. */
+  isConsequence?: boolean;
 }
 
 /** Logs what happened to a quote, its visit or an extra, and tells the provider's phones. */
 export async function recordQuoteEvent(
   tx: Tx,
   quote: QuoteRow,
-  { event, actor, extraId }: Happening,
+  { event, extraId, isConsequence, ...usual }: Happening,
 ) {
   const { id: quoteId, requestId, providerId, status } = quote;
-  const notable = actor !== 'provider';
+  const actor = isConsequence ? 'system' : usual.actor;
+  const notable = !isConsequence && actor !== 'provider';
   await tx.db.insert(events).values({
     type: event,
     actor,

@@ -19,6 +19,7 @@ export async function moveExtra(
   quote: QuoteRow,
   extra: ExtraRow,
   name: ExtraMove,
+  { isConsequence = false } = {},
 ) {
   const move = EXTRA_MOVES[name];
   if (!allows(move, extra.status)) throw new Refusal('wrong_state');
@@ -29,13 +30,17 @@ export async function moveExtra(
       .where(eq(extras.id, extra.id))
       .returning(),
   );
-  await recordQuoteEvent(tx, quote, { ...move, extraId: extra.id });
+  await recordQuoteEvent(tx, quote, {
+    ...move,
+    extraId: extra.id,
+    isConsequence,
+  });
   return moved;
 }
 
 export async function withdrawPendingExtras(tx: Tx, quote: QuoteRow) {
   for (const extra of await extrasOf(tx, quote)) {
     if (extra.status === 'pending')
-      await moveExtra(tx, quote, extra, 'withdraw');
+      await moveExtra(tx, quote, extra, 'withdraw', { isConsequence: true });
   }
 }

@@ -24,7 +24,10 @@ export async function moveVisit(
   quote: QuoteRow,
   visit: VisitRow,
   name: VisitMove,
-  changes: Partial<VisitRow> = {},
+  {
+    isConsequence,
+    ...changes
+  }: Partial<VisitRow> & { isConsequence?: true } = {},
 ) {
   const move = VISIT_MOVES[name];
   if (!allows(move, visit.status)) throw new Refusal('wrong_state');
@@ -32,7 +35,7 @@ export async function moveVisit(
     .update(visits)
     .set({ ...changes, status: move.to })
     .where(eq(visits.quoteId, quote.id));
-  await recordQuoteEvent(tx, quote, move);
+  await recordQuoteEvent(tx, quote, { ...move, isConsequence });
 }
 
 /** With no window picked, or one that has begun, the shop sets the time after calling. */
@@ -47,11 +50,14 @@ export async function openVisit(
     .values({ quoteId: quote.id, status: 'proposed' })
     .returning();
   if (opened[0] && times && times.startsAt > tx.now)
-    await moveVisit(tx, quote, opened[0], 'schedule', times);
+    await moveVisit(tx, quote, opened[0], 'schedule', {
+      ...times,
+      isConsequence: true,
+    });
 }
 
 export async function cancelUnfinishedVisit(tx: Tx, quote: QuoteRow) {
   const visit = await findVisit(tx, quote);
   if (visit && allows(VISIT_MOVES.cancel, visit.status))
-    await moveVisit(tx, quote, visit, 'cancel');
+    await moveVisit(tx, quote, visit, 'cancel', { isConsequence: true });
 }
