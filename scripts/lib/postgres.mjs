@@ -13,7 +13,7 @@ import { aptInstall, canUseApt, fail, findOnPath } from './steps.mjs';
 // Debian keeps the server's programs off PATH, in a folder for each major version.
 const DEBIAN_FOLDER = '/usr/lib/postgresql';
 
-function findPrograms() {
+export function findPrograms() {
   const versions = existsSync(DEBIAN_FOLDER) ? readdirSync(DEBIAN_FOLDER) : [];
   const initdb =
     versions

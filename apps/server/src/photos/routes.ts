@@ -1,4 +1,4 @@
-import type { FastifyRequest } from 'fastify';
+import type { FastifyError, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { identifyCaller, type Caller } from '../http/callers';
@@ -15,10 +15,17 @@ const jpegSchema = z
   .any()
   .meta({ type: 'string', contentMediaType: 'image/jpeg' });
 
+/** The multipart parser gives no status for a broken or cut-off body. */
+function refuseUnreadable(error: FastifyError): never {
+  throw error.statusCode ? error : new Refusal('bad_request');
+}
+
 async function readUpload(request: FastifyRequest) {
-  const part = request.isMultipart() ? await request.file() : undefined;
+  const part = request.isMultipart()
+    ? await request.file().catch(refuseUnreadable)
+    : undefined;
   if (part?.fieldname !== 'file') throw invalidField('file', 'required');
-  const bytes = await part.toBuffer();
+  const bytes = await part.toBuffer().catch(refuseUnreadable);
   // toBuffer misses a cut that falls at the end of a chunk.
   if (part.file.truncated) throw new Refusal('too_large');
   return cleanPhoto(bytes);

@@ -24,5 +24,11 @@ export async function startTestServer(settings = {}) {
     ...settings,
   });
   const server = await startServer(config, () => {});
-  return { ...connect(server.url), ...server };
+  return {
+    ...connect(server.url, {
+      customerKey: config.CUSTOMER_API_KEY,
+      opsKey: config.OPS_API_KEY,
+    }),
+    ...server,
+  };
 }
