@@ -128,7 +128,7 @@ export default typescript.config(
     },
   },
   {
-    files: ['apps/mobile/*.js', 'apps/mobile/__tests__/**'],
+    files: ['apps/mobile/{,scripts/}*.js', 'apps/mobile/__tests__/**'],
     languageOptions: { globals: globals.jest },
     rules: { '@typescript-eslint/no-require-imports': 'off' },
   },

@@ -17,6 +17,10 @@ export const webBuild = join(appFolder, 'dist/web');
 
 const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
+/** Hermes's compiler has no build for Linux on Arm. */
+export const lacksHermesCompiler =
+  process.platform === 'linux' && process.arch !== 'x64';
+
 export function fail(message) {
   console.error(`\n${message}`);
   process.exit(1);

@@ -37,7 +37,7 @@ function chooseWindow({ visit }: Offer, index: number | undefined) {
 
 function withoutDelivery({ offer, total }: QuoteRow) {
   return {
-    offer: { ...offer, deliveryFeeDop: offer.deliveryFeeDop && 0 },
+    offer: { ...offer, deliveryFeeDop: 0 },
     total: total - toCentavos(offer.deliveryFeeDop),
   };
 }
