@@ -1,4 +1,5 @@
 import { and, eq, gt, sql } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
 import type { Database } from '../db/database';
 import { found } from '../refusal';
 import { FeedGrid } from './feedGrid';
@@ -31,13 +32,6 @@ function place(grid: FeedGrid, row: RequestRow) {
   });
 }
 
-async function readMoment(db: Database) {
-  const { rows } = await db.execute<Moment>(
-    sql`select pg_current_snapshot()::text as snapshot, pg_postmaster_start_time()::text as "startedAt"`,
-  );
-  return found(rows);
-}
-
 async function loadOpenRequests(db: Database) {
   const grid = new FeedGrid();
   let rows: RequestRow[] = [];
@@ -58,15 +52,21 @@ async function loadOpenRequests(db: Database) {
  * Rows whose last writer had not committed at that moment, so a slow transaction is never passed
  * over. The upper bound leaves out numbers that a restored backup brought from another database.
  */
-const readChangesSince = (db: Database, { snapshot }: Moment) =>
+const changedSince = sql`${requests.changedIn} >= pg_snapshot_xmin(${sql.placeholder('snapshot')})
+  and ${requests.changedIn} < pg_snapshot_xmax(pg_current_snapshot())
+  and not pg_visible_in_snapshot(${requests.changedIn}, ${sql.placeholder('snapshot')})`;
+
+/** The present moment comes with the changes, even with none, so that readers wait for one trip. */
+const selectChanges = builtOnce(db =>
   db
-    .select()
-    .from(requests)
-    .where(
-      sql`${requests.changedIn} >= pg_snapshot_xmin(${snapshot}::pg_snapshot)
-        and ${requests.changedIn} < pg_snapshot_xmax(pg_current_snapshot())
-        and not pg_visible_in_snapshot(${requests.changedIn}, ${snapshot}::pg_snapshot)`,
-    );
+    .select({
+      snapshot: sql<string>`pg_current_snapshot()::text`,
+      startedAt: sql<string>`pg_postmaster_start_time()::text`,
+      row: requests,
+    })
+    .from(sql`(select) as present`)
+    .leftJoin(requests, changedSince),
+);
 
 /**
  * This process's copy of the open requests. It asks the database what changed and relies on no
@@ -103,12 +103,13 @@ export class FeedIndex {
     const { db, seen } = this;
     // After a failure or a restart the database may be a standby or a backup, so all is read again.
     this.seen = null;
-    const moment = await readMoment(db);
-    if (seen?.startedAt !== moment.startedAt)
-      this.grid = await loadOpenRequests(db);
-    else if (seen.snapshot !== moment.snapshot)
-      for (const row of await readChangesSince(db, seen)) place(this.grid, row);
-    this.seen = moment;
+    const changes = await selectChanges(db).execute({
+      snapshot: seen?.snapshot ?? null,
+    });
+    const { snapshot, startedAt } = found(changes);
+    if (seen?.startedAt !== startedAt) this.grid = await loadOpenRequests(db);
+    else for (const { row } of changes) if (row) place(this.grid, row);
+    this.seen = { snapshot, startedAt };
     this.askedAtMs = askedAtMs;
   }
 }
