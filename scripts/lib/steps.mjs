@@ -15,7 +15,7 @@ export const root = fileURLToPath(new URL('../..', import.meta.url));
 export const appFolder = join(root, 'apps/mobile');
 export const webBuild = join(appFolder, 'dist/web');
 
-const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
+export const EXPO_ENV = { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' };
 
 /** Hermes's compiler has no build for Linux on Arm. */
 export const lacksHermesCompiler =
