@@ -82,6 +82,10 @@ export const quotes = pgTable(
     uniqueIndex('quotes_one_winner')
       .on(table.requestId)
       .where(sql`accepted_at is not null`),
+    // The wallet sums these from the index alone.
+    index('quotes_exposure')
+      .on(table.providerId, table.commissionIfAccepted)
+      .where(sql`status = 'sent'`),
     index('quotes_expiring')
       .on(table.validUntil)
       .where(sql`status = 'sent'`),

@@ -1,0 +1,1 @@
+CREATE INDEX "quotes_exposure" ON "quotes" USING btree ("provider_id","commission_if_accepted") WHERE status = 'sent';
