@@ -1,5 +1,6 @@
-import { linesFor } from '../apps/server/test/support/client';
+import { linesFor, REPAIR } from '../apps/server/test/support/client';
 import { expect, test } from './support/fixtures';
+import { jobScreen, winJob } from './support/jobs';
 
 const quotesOn = async (provider, request) =>
   (await provider.get(`/quotes?requestId=${request.id}`)).items;
@@ -198,5 +199,31 @@ test('an edit and a withdrawal with no signal show a retry error and change noth
   await expect(app.text('Cambios enviados')).toBeVisible();
   expect(await quotesOn(provider, request)).toMatchObject([
     { totalDop: 475, validUntil: quote.validUntil },
+  ]);
+});
+
+test('an extra changed after a lost reply is not proposed twice without a warning', async ({
+  app,
+  server,
+  post,
+}) => {
+  const shop = await server.signUp({ balanceDop: 1000 });
+  const job = await winJob(server, shop, await post({}, REPAIR), {
+    labourDop: 2000,
+  });
+  await app.openAs(shop, `quotes/${job.id}`);
+  await app.button('Proponer').click();
+  await app.field('Qué hay que hacer').fill('Cambiar discos');
+  await app.field('Precio de la tarea 1').fill('3000');
+  await loseReplies(app.page, { lookupsWork: false });
+  await app.send();
+  await expect(app.sheet).toContainText('no pudimos confirmar el envío');
+  await app.page.unroute(isQuotesCall);
+  await jobScreen(app).confirm('Editar');
+  await app.field('Precio de la tarea 1').fill('3500');
+  await app.send();
+  await expect(app.sheet).toContainText('El envío anterior sí le llegó');
+  expect((await shop.get(`/quotes/${job.id}`)).extras).toMatchObject([
+    { totalDop: 3000 },
   ]);
 });

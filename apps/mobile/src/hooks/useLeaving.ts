@@ -2,9 +2,11 @@ import { useMutation, useQuery } from '@tanstack/react-query';
 import { useSession } from '../context/SessionContext';
 import { accountApi } from '../services/api/accountApi';
 import { keys } from '../services/queryCache';
-import { usePhoneDispatch } from '../store';
+import { usePhoneDispatch, usePhoneStore } from '../store';
 import { allDraftsDropped } from '../store/drafts';
 import { notesCleared } from '../store/notes';
+import { useDropDraft } from './useDrafts';
+import { useNote } from './useNote';
 
 /** A counter's phone passes from hand to hand, so nothing of the account stays on it. */
 function useClearPhone() {
@@ -14,6 +16,29 @@ function useClearPhone() {
     dispatch(allDraftsDropped());
     dispatch(notesCleared());
     return end();
+  };
+}
+
+/**
+ * A session that lapses leaves its unsent work for the same account to finish. Another account must
+ * not inherit its notes, its top-up under way or its changes to sent quotes.
+ */
+export function useClaimPhone() {
+  const store = usePhoneStore();
+  const dropDraft = useDropDraft();
+  const [ownerId, keepOwner] = useNote<string>('owner');
+  // The draft waiting to be sent is still open in the editor.
+  return (providerId: string, waitingRequestId: string | undefined) => {
+    if (ownerId && ownerId !== providerId) {
+      store.dispatch(notesCleared());
+      for (const draft of Object.values(store.getState().drafts))
+        if (
+          (draft.extraFor || draft.replaces) &&
+          draft.requestId !== waitingRequestId
+        )
+          dropDraft(draft.id);
+    }
+    keepOwner(providerId);
   };
 }
 

@@ -14,7 +14,7 @@ import { useMemo } from 'react';
 import { useSession } from '../context/SessionContext';
 import { quotesApi, type QuoteSearch } from '../services/api/quotesApi';
 import { keys, queryClient, refresh } from '../services/queryCache';
-import { failedWith, isUnanswered } from '../utils/failures';
+import { failedWith, Failure, isUnanswered } from '../utils/failures';
 import { timeOf } from '../utils/jobs/standing';
 import { usePages } from './usePages';
 
@@ -48,6 +48,8 @@ export function useQuote(quoteId: string | undefined) {
     enabled: isSignedIn && quoteId !== undefined,
     staleTime: 0,
   });
+  if (!isSignedIn)
+    return { data: undefined, error: new Failure('unauthorized'), refetch };
   return { data: data ?? findInLists(quoteId), error, refetch };
 }
 

@@ -6,6 +6,7 @@ import { accountApi } from '../services/api/accountApi';
 import { usePhoneStore } from '../store';
 import { NO_FILTERS, preferencesChanged } from '../store/preferences';
 import { failedWith } from '../utils/failures';
+import { useClaimPhone } from './useLeaving';
 import { useSettings } from './useSettings';
 
 export interface AwaitedCode {
@@ -29,6 +30,7 @@ async function askForCode(phone: string): Promise<AwaitedCode> {
 export function useSignIn() {
   const session = useSession();
   const store = usePhoneStore();
+  const claimPhone = useClaimPhone();
   const [awaited, setAwaited] = useState<AwaitedCode | null>(null);
   const requestCode = useMutation({
     mutationFn: askForCode,
@@ -37,7 +39,7 @@ export function useSignIn() {
 
   const verify = useMutation({
     mutationFn: (verification: Verification) => accountApi.verify(verification),
-    async onSuccess(signedIn) {
+    async onSuccess(signedIn, { requestId }) {
       const { category, specialties } = signedIn.provider;
       const specialty =
         specialties.length > 0
@@ -47,6 +49,7 @@ export function useSignIn() {
         store.dispatch(
           preferencesChanged({ filters: { ...NO_FILTERS, specialty } }),
         );
+      claimPhone(signedIn.provider.id, requestId);
       await session.begin(signedIn);
     },
   });

@@ -20,7 +20,10 @@ export const draftsSlice = createSlice({
   name: 'drafts',
   initialState: (): Record<string, Draft> => ({}),
   reducers: {
-    /** `rows` are merged in; any other field is replaced. Changed contents need a new send key. */
+    /**
+     * `rows` are merged in; any other field is replaced. Changed contents need a new send key, but an
+     * extra keeps its own: a job takes several, so only the key stops an unconfirmed one going twice.
+     */
     draftEdited(
       drafts,
       {
@@ -30,7 +33,8 @@ export const draftsSlice = createSlice({
       const draft = drafts[id];
       if (!draft) return;
       const { rows, ...fields } = changes;
-      Object.assign(draft, fields, { savedAt: at, sendKey: null });
+      Object.assign(draft, fields, { savedAt: at });
+      if (!draft.extraFor) draft.sendKey = null;
       Object.assign(draft.rows, rows);
     },
     sendTracked(

@@ -44,7 +44,8 @@ export function FillBanner() {
       rows: Object.fromEntries(
         filled(peek()).map(([id, row]) => [
           id,
-          { ...BLANK_ROW, ...row.beforeFill },
+          // A fill never sets the quantity, so one typed since then stays.
+          { ...BLANK_ROW, ...row.beforeFill, offered: row.offered },
         ]),
       ),
     });

@@ -84,6 +84,8 @@ export function SendSheet({
     if (shortfallDop)
       return t('send.shortfall', { shortfall: formatDop(shortfallDop) });
     if (isUnanswered(error)) return t('send.unconfirmed');
+    if (draft.extraFor && failedWith(error, 'idempotency_mismatch'))
+      return t('send.earlierExtraArrived');
     return failedWith(error, 'quote_expired', 'wrong_state') &&
       !draft.replaces &&
       !draft.extraFor

@@ -1,3 +1,4 @@
+import { useNavigation } from '@react-navigation/native';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, space } from '../../theme';
@@ -34,7 +35,14 @@ export function LoadingView({ text }: { text?: string }) {
 /** In place of data that has not come: a spinner, or why it failed. */
 export function AwaitingView({ source }: { source: Loadable }) {
   const { t } = useTranslation();
+  const navigation = useNavigation();
   if (!source.error) return <LoadingView />;
+  const remedy = failedWith(source.error, 'unauthorized')
+    ? {
+        label: t('auth.signInTitle'),
+        onPress: () => navigation.navigate('SignIn', {}),
+      }
+    : { label: t('common.retry'), onPress: () => void source.refetch() };
   return (
     <EmptyView
       icon={
@@ -45,10 +53,7 @@ export function AwaitingView({ source }: { source: Loadable }) {
       title={t('common.loadFailed')}
       text={describeFailure(source.error)}
     >
-      <ActionButton
-        label={t('common.retry')}
-        onPress={() => void source.refetch()}
-      />
+      <ActionButton {...remedy} />
     </EmptyView>
   );
 }

@@ -216,6 +216,10 @@ export const send = {
     'La cotización que editabas ya no está activa. Si envías, sale como una nueva.',
     'The quote you were editing is no longer live. Sending makes a new one.',
   ],
+  earlierExtraArrived: [
+    'El envío anterior sí le llegó al cliente. Retíralo desde el trabajo; si envías este, verá los dos.',
+    'Your earlier send did reach the customer. Withdraw it from the job; if you send this one, they will see both.',
+  ],
   sent: ['Cotización enviada', 'Quote sent'],
   edited: ['Cambios enviados', 'Changes sent'],
   proposed: ['Adicional enviado al cliente', 'Extra sent to the customer'],

@@ -1,0 +1,97 @@
+import { linesFor, REPAIR } from '../apps/server/test/support/client';
+import { expect, test } from './support/fixtures';
+import { diagnosisAt, windowIn, winJob } from './support/jobs';
+
+const LONG_ITEM =
+  'Tubo de polipropileno termofusión 3/4 × 19 pies, agua caliente';
+const LONG_LIST = {
+  title: 'Materiales para la ampliación del segundo nivel y la marquesina',
+  fulfilment: ['delivery', 'pickup'],
+  items: [
+    { name: LONG_ITEM, quantity: 1250, unit: 'unidades' },
+    { name: 'Impermeabilizante elastomérico', quantity: 12.5, unit: 'cubetas' },
+  ],
+};
+
+/** Runs in the page: whatever sticks out at the side, and controls too small for a thumb. */
+function findMisfits() {
+  const controls =
+    'input, textarea, [role=button], [role=tab], [role=radio], [role=checkbox]';
+  return [...document.querySelectorAll(`${controls}, [dir=auto]`)].flatMap(
+    element => {
+      const { left, right, width, height } = element.getBoundingClientRect();
+      if (width === 0 || element.closest('[aria-hidden=true]')) return [];
+      const name = element.ariaLabel ?? element.textContent;
+      if (left < -1 || right > innerWidth + 1) return `overflows: ${name}`;
+      const isSmall = Math.round(Math.min(width, height)) < 44;
+      return isSmall && element.matches(controls) ? `too small: ${name}` : [];
+    },
+  );
+}
+
+test.use({ viewport: { width: 320, height: 640 } });
+
+test('long names and millions fit 320 px in English, with every control 44 px or more', async ({
+  app,
+  server,
+}) => {
+  const shop = await server.signUp({
+    balanceDop: 20_000,
+    businessName: 'Ferretería y Centro de Terminaciones Hermanos Rodríguez SRL',
+  });
+  for (let more = 0; more < 3; more++) await server.topUp(shop, 20_000);
+  const [open, sold] = [
+    await server.postRequest(LONG_LIST),
+    await server.postRequest(LONG_LIST),
+  ];
+  const repair = await server.postRequest({ siteVisit: true }, REPAIR);
+  const job = await winJob(
+    server,
+    shop,
+    await server.postRequest({ siteVisit: true }, REPAIR),
+    diagnosisAt(windowIn(1, 10)),
+  );
+  const order = await winJob(
+    server,
+    shop,
+    sold,
+    { lines: linesFor(sold, 987.65, null), deliveryFeeDop: 12_500 },
+    { fulfilment: 'delivery' },
+  );
+
+  async function expectToFit(screen, words) {
+    await expect(app.text(words).first()).toBeVisible();
+    await expect.soft
+      .poll(() => app.page.evaluate(findMisfits), { message: screen })
+      .toEqual([]);
+  }
+
+  await app.openAs(shop, 'profile');
+  await app.radio('English').click();
+  await app.waitUntilStored('\\"en\\"');
+  for (const [path, words] of [
+    ['', LONG_LIST.title],
+    [`requests/${open.id}`, LONG_ITEM],
+    [`requests/${repair.id}/quote`, 'Diagnosis first'],
+    ['quotes?tab=accepted', 'RD$1,247,062.50'],
+    [`quotes/${order.id}`, 'Commission charged'],
+    [`quotes/${order.id}/items?picking=true`, LONG_ITEM],
+    [`quotes/${job.id}`, 'Record findings'],
+    ['wallet', '5% of RD$1,247,062.50'],
+    ['top-up', 'Pay by card'],
+    ['notifications', 'The customer accepted'],
+    ['profile', 'Hermanos'],
+    ['profile/business', 'Kind of business'],
+    ['profile/referrals', 'Your code'],
+    [`requests/${open.id}/quote`, LONG_ITEM],
+  ]) {
+    await app.open(path);
+    await expectToFit(path, words);
+  }
+
+  await app.field(`Price of ${LONG_ITEM}`).fill('9876.54');
+  await app.button('Impermeabilizante elastomérico is not in stock').click();
+  await expectToFit('priced list', 'RD$12,345,675.00');
+  await app.button('Review and send').click();
+  await expectToFit('confirm send', 'Your balance goes to');
+});
