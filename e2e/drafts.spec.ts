@@ -214,13 +214,13 @@ test('an extra changed after a lost reply is not proposed twice without a warnin
   await app.openAs(shop, `quotes/${job.id}`);
   await app.button('Proponer').click();
   await app.field('Qué hay que hacer').fill('Cambiar discos');
-  await app.field('Precio de la tarea 1').fill('3000');
+  await app.field('Precio de mano de obra').fill('3000');
   await loseReplies(app.page, { lookupsWork: false });
   await app.send();
   await expect(app.sheet).toContainText('no pudimos confirmar el envío');
   await app.page.unroute(isQuotesCall);
   await jobScreen(app).confirm('Editar');
-  await app.field('Precio de la tarea 1').fill('3500');
+  await app.field('Precio de mano de obra').fill('3500');
   await app.send();
   await expect(app.sheet).toContainText('El envío anterior sí le llegó');
   expect((await shop.get(`/quotes/${job.id}`)).extras).toMatchObject([

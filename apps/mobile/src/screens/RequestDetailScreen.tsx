@@ -102,8 +102,8 @@ export function RequestDetailScreen({
         }
         renderItem={({ item }) => (
           <Panel style={sheet.item}>
-            <Row apart top>
-              <AppText variant="strong" fill>
+            <Row apart top wrap>
+              <AppText variant="strong" style={sheet.name}>
                 {item.name}
               </AppText>
               <AppText color="inkSoft">{writeQuantity(item)}</AppText>
@@ -119,5 +119,6 @@ export function RequestDetailScreen({
 const sheet = StyleSheet.create({
   content: { padding: space.lg },
   item: { marginBottom: 6 },
+  name: { flexGrow: 1, flexBasis: 140 },
   area: { marginTop: space.xs },
 });

@@ -31,6 +31,9 @@ interface Props {
   onDetails: (item: ListItem) => void;
 }
 
+/** On a small phone a longer line total would break in two, so it goes under the box. */
+const CHARACTERS_BESIDE_BOX = 12;
+
 /** The price on offer for an unanswered row, or the age of the one that filled it. */
 function MemoryHint({ item, row }: { item: ListItem; row: RowAnswer }) {
   const { t } = useTranslation();
@@ -89,6 +92,14 @@ export const PriceRow = memo(function PriceRow({ item, onDetails }: Props) {
     answer({ out: !row.out });
   }
 
+  const total = line?.inStock ? formatCentavos(lineTotal(item, line)) : '';
+  const fitsBeside = total.length <= CHARACTERS_BESIDE_BOX;
+  const totalText = total !== '' && (
+    <AppText variant="detail" color="inkFaint">
+      {total}
+    </AppText>
+  );
+
   const details = {
     itemId: id,
     inStock: true,
@@ -110,11 +121,7 @@ export const PriceRow = memo(function PriceRow({ item, onDetails }: Props) {
           <AppText variant="label" color="inkSoft">
             {writeQuantity(item)}
           </AppText>
-          {line?.inStock && (
-            <AppText variant="detail" color="inkFaint">
-              {formatCentavos(lineTotal(item, line))}
-            </AppText>
-          )}
+          {fitsBeside && totalText}
         </Column>
         <Row gap="none" style={sheet.controls}>
           {row.out ? (
@@ -150,6 +157,7 @@ export const PriceRow = memo(function PriceRow({ item, onDetails }: Props) {
           />
         </Row>
       </Row>
+      {!fitsBeside && totalText}
       {!row.out && <LineChips item={item} line={details} />}
       {isMisread && <TypingHelp typed={typed} onChange={type} />}
     </View>

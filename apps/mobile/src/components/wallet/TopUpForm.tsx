@@ -116,5 +116,5 @@ export function TopUpForm({
 }
 
 const sheet = StyleSheet.create({
-  tile: { flexGrow: 1, minWidth: '45%' },
+  tile: { flexGrow: 1, flexBasis: '45%' },
 });
