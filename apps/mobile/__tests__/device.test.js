@@ -1,0 +1,161 @@
+import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import {
+  BackHandler,
+  KeyboardAvoidingView,
+  Platform,
+  StyleSheet,
+  TextInput,
+} from 'react-native';
+import { linesFor, newPhone, PIANTINI } from '../../server/test/support/client';
+import {
+  emit,
+  field,
+  fixAt,
+  gone,
+  kill,
+  onAndroid,
+  onIos,
+  open,
+  post,
+  see,
+  server,
+  shownModals,
+  tap,
+  type,
+} from './support/phone';
+
+describe('location', () => {
+  test('refused, it leaves the list of places', async () => {
+    Location.requestForegroundPermissionsAsync.mockResolvedValue({
+      granted: false,
+    });
+    const request = await post();
+    await open();
+    await see(/No tenemos tu ubicación/);
+    await tap('Elegir sector o ciudad');
+    await type('Buscar sector, ciudad o provincia', 'piantini');
+    await tap(/Piantini/);
+    await see(request.title);
+  });
+
+  test("with no new fix, the phone's last one serves", async () => {
+    Location.getCurrentPositionAsync.mockRejectedValue(new Error('No fix'));
+    Location.getLastKnownPositionAsync.mockResolvedValue(fixAt(PIANTINI));
+    const request = await post();
+    await open();
+    await see(request.title);
+  });
+});
+
+test('a link opens its request, with the feed behind it', async () => {
+  const request = await post();
+  await open({ link: `requests/${request.id}` });
+  await see('Zona aproximada');
+  await tap('Volver');
+  await see('Cerca de ti');
+});
+
+test("the number pad's Next goes to the next row that lacks an answer", async () => {
+  const items = ['Cal', 'Yeso', 'Grava'].map(name => ({
+    name,
+    quantity: 1,
+    unit: 'funda',
+  }));
+  await open({ link: `requests/${(await post({ items })).id}/quote` });
+  await type('Precio de Yeso', '300');
+  await type('Precio de Cal', '200');
+  const box = await field('Precio de Cal');
+  expect(box.props).toMatchObject({
+    returnKeyType: 'next',
+    inputAccessoryViewButtonLabel: 'Siguiente',
+  });
+  fireEvent(box, 'submitEditing');
+  await waitFor(() =>
+    expect(
+      TextInput.prototype.focus.mock.contexts.at(-1)?.props['aria-label'],
+    ).toBe('Precio de Grava'),
+  );
+});
+
+test('with the keyboard up, the footer sits just above it', async () => {
+  const [SCREEN, KEYBOARD, HOME_BAR, GAP] = [844, 300, 34, 12];
+  await open({ link: `requests/${(await post()).id}/quote` });
+  await field('Precio de Cemento gris');
+  const frame = screen
+    .UNSAFE_getAllByType(KeyboardAvoidingView)
+    .at(-1)
+    .findByType('View');
+  await act(() =>
+    frame.props.onLayout({
+      persist() {},
+      nativeEvent: { layout: { y: 0, height: SCREEN } },
+    }),
+  );
+  const shown = {
+    endCoordinates: { screenY: SCREEN - KEYBOARD, height: KEYBOARD },
+  };
+  if (Platform.OS === 'ios') await emit('keyboardWillShow', shown);
+  await emit('keyboardDidShow', shown);
+  await see('Revisar');
+  expect(StyleSheet.flatten(frame.props.style).paddingBottom + HOME_BAR).toBe(
+    KEYBOARD + GAP,
+  );
+  await emit('keyboardDidHide', shown);
+});
+
+onAndroid('the back button closes a sheet and not the app', async () => {
+  const exitApp = jest.spyOn(BackHandler, 'exitApp');
+  await open();
+  await tap(/^Filtros/);
+  await see('Aplicar');
+  act(() => shownModals()[0].props.onRequestClose());
+  await gone('Aplicar');
+  await see('Cerca de ti');
+  expect(exitApp).not.toHaveBeenCalled();
+});
+
+onAndroid(
+  'the back button goes from the code to the phone number, then leaves',
+  async () => {
+    const phone = newPhone();
+    await open({ link: 'sign-in' });
+    await type('Teléfono celular', phone);
+    await tap('Enviar código');
+    await see('Escribe el código');
+    await emit('hardwareBackPress');
+    expect(await field('Teléfono celular')).toHaveDisplayValue(phone);
+    await emit('hardwareBackPress');
+    await see('Cerca de ti');
+  },
+);
+
+onIos(
+  'a sheet that is asked for while another closes waits for it',
+  async () => {
+    await open();
+    await tap(/^Filtros/);
+    await see('Aplicar');
+    const placeButton = await screen.findByRole('button', {
+      name: /^Cambiar de lugar/,
+    });
+    fireEvent.press(placeButton);
+    expect(screen.queryByText('Usar mi ubicación')).toBeNull();
+    await see('Usar mi ubicación');
+  },
+);
+
+test('after being killed it is still signed in, and catches up', async () => {
+  const request = await post();
+  const shop = await server.signUp({ balanceDop: 1000 });
+  const quote = await shop.post('/quotes', {
+    requestId: request.id,
+    lines: linesFor(request, 2000),
+  });
+  await open({ link: `quotes/${quote.id}`, as: shop });
+  await see('Enviada');
+  await kill();
+  await server.accept(quote);
+  await open({ link: `quotes/${quote.id}` });
+  await see('Calle Ejemplo 12, Piantini');
+});

@@ -1,0 +1,112 @@
+// What a person does with the app on a phone. Any error or warning in its console fails the test.
+import { randomInt } from 'node:crypto';
+import { format } from 'node:util';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import {
+  act,
+  cleanupAsync,
+  configure,
+  fireEvent,
+  render,
+  screen,
+  waitFor,
+  within,
+} from '@testing-library/react-native';
+import * as Location from 'expo-location';
+import { keychain } from 'expo-secure-store';
+import { DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
+import {
+  connect,
+  MATERIALS,
+  PIANTINI,
+} from '../../../server/test/support/client';
+import { App } from '../../App';
+import { queryClient } from '../../src/services/queryCache';
+import { tokenVault } from '../../src/services/tokenVault';
+
+configure({ asyncUtilTimeout: 45_000 });
+
+export const server = connect(process.env.EXPO_PUBLIC_API_URL);
+export const onAndroid = Platform.OS === 'android' ? test : () => {};
+export const onIos = Platform.OS === 'ios' ? test : () => {};
+
+/** Under a title of its own, since all the tests share one server. */
+export const post = (changes = {}, base = MATERIALS) =>
+  server.postRequest(
+    { title: `${base.title} ${randomInt(10_000, 99_999)}`, ...changes },
+    base,
+  );
+
+export const fixAt = ({ lat, lng }) => ({
+  coords: { latitude: lat, longitude: lng },
+});
+
+/** Ends the app as the system would: only what it stored is left. */
+export async function kill() {
+  await cleanupAsync();
+  await queryClient.cancelQueries();
+  queryClient.clear();
+}
+
+export async function open({ link, as } = {}) {
+  await kill();
+  if (as) await tokenVault.write(as.token);
+  Linking.getInitialURL.mockResolvedValue(link && `cotiza://app/${link}`);
+  render(<App />);
+}
+
+export const see = text => screen.findAllByText(text);
+export const gone = text =>
+  waitFor(() => expect(screen.queryAllByText(text)).toHaveLength(0));
+export const field = label => screen.findByLabelText(label);
+
+export const shownModals = () =>
+  screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
+
+/** An open sheet covers all the rest. */
+export async function tap(name, role = 'button') {
+  const [control] = await waitFor(() =>
+    within(shownModals().at(-1) ?? screen.UNSAFE_root).getAllByRole(role, {
+      name,
+      disabled: false,
+    }),
+  );
+  fireEvent.press(control);
+}
+
+export async function type(label, text) {
+  fireEvent.changeText(await field(label), text);
+}
+
+export async function send() {
+  await tap('Revisar y enviar');
+  await tap('Enviar');
+}
+
+export const emit = (event, payload) =>
+  act(async () => DeviceEventEmitter.emit(event, payload));
+
+// A real server answers at moments that no act() can enclose, and react-native-modal uses a deprecated API.
+const EXPECTED_NOISE =
+  /not wrapped in act|InteractionManager has been deprecated/;
+let complaints;
+
+beforeEach(async () => {
+  complaints = [];
+  for (const level of ['error', 'warn'])
+    jest.spyOn(console, level).mockImplementation((...parts) => {
+      if (!EXPECTED_NOISE.test(parts[0])) complaints.push(format(...parts));
+    });
+  await AsyncStorage.clear();
+  keychain.clear();
+  Location.requestForegroundPermissionsAsync.mockResolvedValue({
+    granted: true,
+  });
+  Location.getCurrentPositionAsync.mockResolvedValue(fixAt(PIANTINI));
+  Location.getLastKnownPositionAsync.mockResolvedValue(null);
+});
+
+afterEach(async () => {
+  await kill();
+  expect(complaints).toEqual([]);
+});
