@@ -227,3 +227,30 @@ test('an extra changed after a lost reply is not proposed twice without a warnin
     { totalDop: 3000 },
   ]);
 });
+
+test('an extra that did not get through is not mistaken for an earlier one just like it', async ({
+  app,
+  server,
+  post,
+}) => {
+  const shop = await server.signUp({ balanceDop: 1000 });
+  const request = await post({}, REPAIR);
+  const quote = await shop.post('/quotes', {
+    requestId: request.id,
+    labourDop: 500,
+  });
+  await server.accept(quote);
+  await shop.post(`/quotes/${quote.id}/extras`, {
+    title: 'Otra goma',
+    labourDop: 900,
+  });
+  await app.openAs(
+    shop,
+    `requests/${request.id}/quote?quoteId=${quote.id}&purpose=extra`,
+  );
+  await app.field('Qué hay que hacer').fill('Otra goma');
+  await app.price('mano de obra').fill('900');
+  await app.page.route('**/extras', route => route.abort());
+  await app.send();
+  await expect(app.sheet).toContainText('no pudimos confirmar el envío');
+});

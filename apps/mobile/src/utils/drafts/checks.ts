@@ -73,12 +73,14 @@ export function hasLanded(
 ) {
   const { input, totals } = readDraft(draft, request);
   if (draft.extraFor) {
-    return quote.extras.some(
-      extra =>
-        ['pending', 'approved'].includes(extra.status) &&
-        extra.title === draft.title.trim() &&
-        toCentavos(extra.totalDop) === totals.total,
-    );
+    return quote.extras
+      .slice(draft.extrasBefore)
+      .some(
+        extra =>
+          ['pending', 'approved'].includes(extra.status) &&
+          extra.title === draft.title.trim() &&
+          toCentavos(extra.totalDop) === totals.total,
+      );
   }
   if (
     draft.replaces?.quoteId === quote.id &&

@@ -49,6 +49,8 @@ export interface Draft {
   requestId: string;
   /** The job, when this is an extra. */
   extraFor: string | null;
+  /** How many extras the job had when this one was begun. None of those is this one, however alike. */
+  extrasBefore?: number;
   /** The sent quote that this would edit. */
   replaces: { quoteId: string; version: number } | null;
   rows: Record<string, RowAnswer>;
@@ -197,7 +199,8 @@ export function newDraft(
     sendKey: null,
     savedAt: null,
   };
-  if (!quote || extraFor) return blank;
+  if (!quote) return blank;
+  if (extraFor) return { ...blank, extrasBefore: quote.extras.length };
 
   const borrowed = borrowedFrom(quote, request);
   const windows =
