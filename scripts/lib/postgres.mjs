@@ -23,7 +23,7 @@ export function findPrograms() {
   return initdb && dirname(realpathSync(initdb));
 }
 
-export function installPostgres() {
+function installPostgres() {
   if (findPrograms()) return;
   if (canUseApt()) return aptInstall('postgresql');
   fail(
