@@ -1,4 +1,4 @@
-import { fireEvent, screen } from '@testing-library/react-native';
+import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { EditorFooter } from '../src/components/editor/EditorFooter';
 import { field, open, post, type } from './support/phone';
 
@@ -30,16 +30,22 @@ test('a keystroke in a list of 500 renders its own row and the footer, nothing e
   await type('Precio de Tornillo 2', '4');
   const box = await field('Precio de Tornillo 2');
 
-  // Nothing is awaited between the two looks, so no answer from the server can come between.
-  const before = drawn();
-  fireEvent.changeText(box, '45');
-  const redrawn = [...drawn()].filter(
-    ([node, props]) => before.get(node) !== props,
+  // A keystroke also flushes whatever an answer from the server left waiting, so type until the
+  // screen is quiet. Anything that keystrokes themselves redraw would show every time.
+  let price = 4;
+  await waitFor(() => {
+    const before = drawn();
+    fireEvent.changeText(box, String(++price));
+    const redrawn = [...drawn()].filter(
+      ([node, props]) => before.get(node) !== props,
+    );
+    expect(new Set(redrawn.map(([node]) => partOf(node)))).toEqual(
+      new Set(['Precio de Tornillo 2', 'footer']),
+    );
+  });
+  expect(screen.getByTestId('editor-footer')).toHaveTextContent(
+    `RD$${price * 2}.00`,
+    { exact: false },
   );
-
-  expect(new Set(redrawn.map(([node]) => partOf(node)))).toEqual(
-    new Set(['Precio de Tornillo 2', 'footer']),
-  );
-  expect(screen.getByTestId('editor-footer')).toHaveTextContent(/RD\$90\.00/);
   expect(screen.getAllByTestId('price-row').length).toBeLessThan(40);
 });

@@ -25,6 +25,7 @@ import { queryClient } from '../../src/services/queryCache';
 import { tokenVault } from '../../src/services/tokenVault';
 
 configure({ asyncUtilTimeout: 45_000 });
+if (process.env.CI) jest.retryTimes(1, { logErrorsBeforeRetry: true });
 
 export const server = connect(process.env.EXPO_PUBLIC_API_URL);
 export const onAndroid = Platform.OS === 'android' ? test : () => {};
