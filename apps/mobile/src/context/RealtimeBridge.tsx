@@ -77,6 +77,7 @@ export function RealtimeBridge() {
           title: t('alerts.newRequest'),
           text,
           icon: 'map-marker-radius',
+          isMinor: true,
           onPress: () =>
             navigation.navigate('RequestDetail', {
               requestId: message.requestId,

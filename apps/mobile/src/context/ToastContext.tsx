@@ -1,4 +1,11 @@
-import { createContext, use, useEffect, useState, type ReactNode } from 'react';
+import {
+  createContext,
+  use,
+  useCallback,
+  useEffect,
+  useState,
+  type ReactNode,
+} from 'react';
 import { AccessibilityInfo } from 'react-native';
 import { ToastOverlay, type Toast } from '../components/overlays/ToastOverlay';
 
@@ -9,6 +16,11 @@ const ToastContext = createContext<(toast: Toast) => void>(() => {});
 
 export function ToastProvider({ children }: { children: ReactNode }) {
   const [toast, setToast] = useState<Toast | null>(null);
+
+  const show = useCallback(
+    (next: Toast) => setToast(shown => (next.isMinor && shown ? shown : next)),
+    [],
+  );
 
   useEffect(() => {
     if (!toast) return;
@@ -21,7 +33,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
   }, [toast]);
 
   return (
-    <ToastContext value={setToast}>
+    <ToastContext value={show}>
       {children}
       {toast && <ToastOverlay toast={toast} onDismiss={() => setToast(null)} />}
     </ToastContext>

@@ -13,6 +13,8 @@ export interface Toast {
   text?: string;
   icon?: GlyphName;
   onPress?: () => void;
+  /** Never takes the place of a banner that is showing. */
+  isMinor?: boolean;
 }
 
 export function ToastOverlay({
