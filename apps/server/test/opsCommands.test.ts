@@ -170,6 +170,24 @@ test('only deletions that leave money or a live job are listed', async () => {
   expect(listed).not.toContain(shops[2].profile.id);
 });
 
+test("a deleted account's whole balance is recorded as repaid, once", async () => {
+  const shop = await server.signUp({ balanceDop: 1200.5 });
+  const { id } = shop.profile;
+  const repaid = async amount =>
+    (await run(['repaid', id, amount, '--reference', 'A-1042'])).text;
+
+  expect(await repaid('1200.50')).toContain('Only a deleted account');
+  await shop.post('/account/deletion');
+  expect(await repaid('1200')).toContain('which is RD$1,200.50');
+  expect(await ops('deletions')).toContain(id);
+
+  expect(await repaid('1,200.50')).toBe('Recorded as repaid: RD$1,200.50.');
+  expect(await repaid('1,200.50')).toContain('which is RD$0.00');
+  expect(await ops('deletions')).not.toContain(id);
+  expect(await ops('audit', '--limit', '1')).toContain('reference: A-1042');
+  expect(await ops('reconcile')).toBe('The books are in order.');
+});
+
 test('reconcile fails while a balance differs from its ledger', async () => {
   const { id } = (await server.signUp()).profile;
   const setBalance = balance =>

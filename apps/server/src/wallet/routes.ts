@@ -16,6 +16,7 @@ import type { Api } from '../http/api';
 import { Refusal } from '../refusal';
 import { isSameSecret } from '../secrets';
 import { readTogether, type Services } from '../services';
+import { recordRepayment, repaymentSchema } from './repayments';
 import { attachPaymentPage, openTopUp, settleTopUp } from './topUps';
 import { readWallet } from './views';
 
@@ -39,7 +40,7 @@ function checkSignature(
     });
 }
 
-export function walletRoutes({ anyone, provider, services }: Api) {
+export function walletRoutes({ anyone, provider, operations, services }: Api) {
   provider(
     'GET /wallet',
     {
@@ -81,6 +82,19 @@ export function walletRoutes({ anyone, provider, services }: Api) {
     async ({ body, request, change }) => {
       checkSignature(services, request);
       await change(tx => settleTopUp(tx, body));
+      return { ok: true };
+    },
+  );
+
+  operations(
+    'POST /ops/providers/:id/repay',
+    {
+      summary: "Record that a deleted account's balance was paid back",
+      body: repaymentSchema,
+      returns: okSchema,
+    },
+    async ({ params, body, change }) => {
+      await change(tx => recordRepayment(tx, params.id, body));
       return { ok: true };
     },
   );

@@ -22,7 +22,7 @@ export const ledger = pgTable(
     providerId: uuid()
       .notNull()
       .references(() => providers.id),
-    reason: text().$type<TransactionReason>().notNull(),
+    reason: text().$type<TransactionReason | 'repayment'>().notNull(),
     /** The quote, extra, report or payment that the reason refers to. */
     causeId: uuid().notNull(),
     status: text().$type<WalletTx['status']>().notNull(),
@@ -45,7 +45,7 @@ export const ledger = pgTable(
       .where(sql`status = 'pending'`),
     check(
       'ledger_sign',
-      sql`case when reason in ('acceptance', 'extra', 'referral_reversal') then amount < 0 else amount > 0 end`,
+      sql`case when reason in ('acceptance', 'extra', 'referral_reversal', 'repayment') then amount < 0 else amount > 0 end`,
     ),
     check(
       'ledger_only_topups_wait',

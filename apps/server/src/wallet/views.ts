@@ -26,14 +26,17 @@ const TYPE_OF: Record<TransactionReason, WalletTx['type']> = {
   referral_reversal: 'referral_credit',
 };
 
+// A repayment is posted only to a deleted account, which can no longer read its wallet.
+const reasonOf = (row: LedgerRow) => row.reason as TransactionReason;
+
 export const transactionView = (
   row: LedgerRow,
   requestTitle: string | null = null,
 ): WalletTx => ({
   id: row.id,
   providerId: row.providerId,
-  type: TYPE_OF[row.reason],
-  reason: row.reason,
+  type: TYPE_OF[reasonOf(row)],
+  reason: reasonOf(row),
   status: row.status,
   amountDop: toDop(row.amount),
   balanceAfterDop: row.balanceAfter === null ? null : toDop(row.balanceAfter),

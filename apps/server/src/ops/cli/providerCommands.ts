@@ -6,7 +6,7 @@ import {
 } from '@cotiza/domain';
 import { Argument, type Command } from 'commander';
 import type { UnsettledDeletion } from '../schemas';
-import { idArgument } from './arguments';
+import { amountArgument, idArgument } from './arguments';
 import { listing, type Desk } from './desk';
 import { dominicanTime, tableOf, type Columns } from './output';
 
@@ -76,4 +76,18 @@ export function addProviderCommands(program: Command, desk: Desk) {
       Purge: row => dominicanTime(row.purgeAt),
     },
   );
+
+  program
+    .command('repaid')
+    .description("record that a deleted account's balance was paid back")
+    .argument('<provider>', 'its id', idArgument)
+    .argument('<pesos>', 'the whole balance', amountArgument)
+    .requiredOption('--reference <text>', "the bank's or the card gateway's")
+    .action(async (id: string, amountDop: number, options: object) => {
+      await desk.call(`POST /ops/providers/${id}/repay`, {
+        amountDop,
+        ...options,
+      });
+      desk.print(`Recorded as repaid: ${formatDop(amountDop)}.`);
+    });
 }

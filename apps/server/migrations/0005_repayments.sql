@@ -1,0 +1,2 @@
+ALTER TABLE "ledger" DROP CONSTRAINT "ledger_sign";--> statement-breakpoint
+ALTER TABLE "ledger" ADD CONSTRAINT "ledger_sign" CHECK (case when reason in ('acceptance', 'extra', 'referral_reversal', 'repayment') then amount < 0 else amount > 0 end);
