@@ -42,7 +42,6 @@ export function BottomSheet({
       <DraggableSheet
         grip={
           <>
-            {' '}
             <View style={sheet.handle} />
             <Row style={sheet.head}>
               <AppText
