@@ -64,6 +64,12 @@ export const field = label => screen.findByLabelText(label);
 export const shownModals = () =>
   screen.UNSAFE_queryAllByType(Modal).filter(({ props }) => props.visible);
 
+/** A browser draws text that is outside a Text, and a phone does not. */
+const strayText = () =>
+  screen.UNSAFE_root.findAllByType('View')
+    .flatMap(view => view.children)
+    .filter(child => typeof child === 'string');
+
 /** An open sheet covers all the rest. */
 export async function tap(name, role = 'button') {
   const [control] = await waitFor(() =>
@@ -72,6 +78,7 @@ export async function tap(name, role = 'button') {
       disabled: false,
     }),
   );
+  expect(strayText()).toEqual([]);
   fireEvent.press(control);
 }
 

@@ -1,8 +1,14 @@
 import { useMutation, useQueries } from '@tanstack/react-query';
+import { relocated } from '../services/photoFile';
 import { pickPhotos } from '../services/photoPicker';
-import { readPrivatePhoto, type HeldPhoto } from '../services/photos';
+import { readPrivatePhoto } from '../services/photos';
 import { keys } from '../services/queryCache';
-import type { PhotoSource, PhotoTray, RemotePhoto } from '../utils/jobs/forms';
+import type {
+  HeldPhoto,
+  PhotoSource,
+  PhotoTray,
+  RemotePhoto,
+} from '../utils/jobs/forms';
 import { useNote } from './useNote';
 
 /** Photos that wait on the phone for their form to be sent. Apart from its text, so that typing does not rewrite them. */
@@ -17,7 +23,7 @@ export function usePhotoTray(noteKey: string, most: number): PhotoTray {
     },
   });
   return {
-    photos,
+    photos: photos.map(relocated),
     most,
     add: adding.mutate,
     remove: id => keep(photos.filter(photo => photo.id !== id)),

@@ -2,6 +2,7 @@ import { loadAsync } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { startTranslations } from '../i18n';
 import { watchConnectivity } from '../services/connectivity';
+import { keepPhotosNamedIn } from '../services/photoFile';
 import { dropOldCopies } from '../services/queryCache';
 import { tokenVault } from '../services/tokenVault';
 import { openStore } from '../store';
@@ -26,10 +27,14 @@ export function useStartUp() {
   const [started, setStarted] = useState<Awaited<
     ReturnType<typeof startUp>
   > | null>(null);
+  useEffect(() => void startUp().then(setStarted), []);
   useEffect(() => {
-    void startUp().then(setStarted);
-    const tidy = setTimeout(() => void dropOldCopies(), TIDY_AFTER_MS);
+    if (!started) return;
+    const tidy = setTimeout(() => {
+      keepPhotosNamedIn(started.store.getState().notes);
+      void dropOldCopies();
+    }, TIDY_AFTER_MS);
     return () => clearTimeout(tidy);
-  }, []);
+  }, [started]);
   return started;
 }

@@ -20,7 +20,7 @@ import { linking, type StackRoutes } from './routes';
 
 const Screens = createNativeStackNavigator<StackRoutes>();
 
-/** `children` draw nothing, but may navigate. */
+/** `children` draw nothing, but may navigate. `getComponent` leaves a screen's code unread until it opens. */
 export function AppNavigator({ children }: { children: ReactNode }) {
   const { isSignedIn } = useSession();
   return (
@@ -32,30 +32,48 @@ export function AppNavigator({ children }: { children: ReactNode }) {
         screenOptions={{ headerShown: false, animation: 'slide_from_right' }}
       >
         <Screens.Screen name="Tabs" component={MainTabs} />
-        <Screens.Screen name="RequestDetail" component={RequestDetailScreen} />
-        <Screens.Screen name="QuoteEditor" component={QuoteEditorScreen} />
-        <Screens.Screen name="QuoteItems" component={QuoteItemsScreen} />
-        <Screens.Screen name="QuoteRecord" component={QuoteRecordScreen} />
-        <Screens.Screen name="SignIn" component={SignInScreen} />
+        <Screens.Screen
+          name="RequestDetail"
+          getComponent={() => RequestDetailScreen}
+        />
+        <Screens.Screen
+          name="QuoteEditor"
+          getComponent={() => QuoteEditorScreen}
+        />
+        <Screens.Screen
+          name="QuoteItems"
+          getComponent={() => QuoteItemsScreen}
+        />
+        <Screens.Screen
+          name="QuoteRecord"
+          getComponent={() => QuoteRecordScreen}
+        />
+        <Screens.Screen name="SignIn" getComponent={() => SignInScreen} />
         {/* When a session ends, these leave the stack with it. */}
         {isSignedIn && (
           <Screens.Group>
-            <Screens.Screen name="TopUp" component={TopUpScreen} />
-            <Screens.Screen name="Notices" component={NoticesScreen} />
-            <Screens.Screen name="Reviews" component={ReviewsScreen} />
+            <Screens.Screen name="TopUp" getComponent={() => TopUpScreen} />
+            <Screens.Screen name="Notices" getComponent={() => NoticesScreen} />
+            <Screens.Screen name="Reviews" getComponent={() => ReviewsScreen} />
             <Screens.Screen
               name="EditBusiness"
-              component={EditBusinessScreen}
+              getComponent={() => EditBusinessScreen}
             />
             <Screens.Screen
               name="AlertSettings"
-              component={AlertSettingsScreen}
+              getComponent={() => AlertSettingsScreen}
             />
-            <Screens.Screen name="MyReports" component={MyReportsScreen} />
-            <Screens.Screen name="Referrals" component={ReferralsScreen} />
+            <Screens.Screen
+              name="MyReports"
+              getComponent={() => MyReportsScreen}
+            />
+            <Screens.Screen
+              name="Referrals"
+              getComponent={() => ReferralsScreen}
+            />
             <Screens.Screen
               name="CloseAccount"
-              component={CloseAccountScreen}
+              getComponent={() => CloseAccountScreen}
             />
           </Screens.Group>
         )}

@@ -48,9 +48,9 @@ export function MainTabs() {
       tabBar={props => <MainTabBar {...props} />}
     >
       <Tabs.Screen name="NearbyRequests" component={NearbyRequestsScreen} />
-      <Tabs.Screen name="MyQuotes" component={MyQuotesScreen} />
-      <Tabs.Screen name="Wallet" component={WalletScreen} />
-      <Tabs.Screen name="Account" component={AccountScreen} />
+      <Tabs.Screen name="MyQuotes" getComponent={() => MyQuotesScreen} />
+      <Tabs.Screen name="Wallet" getComponent={() => WalletScreen} />
+      <Tabs.Screen name="Account" getComponent={() => AccountScreen} />
     </Tabs.Navigator>
   );
 }

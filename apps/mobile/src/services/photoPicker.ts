@@ -5,10 +5,9 @@ import {
   type Asset,
 } from 'react-native-image-picker';
 import { Failure } from '../utils/failures';
-import type { PhotoSource } from '../utils/jobs/forms';
+import type { HeldPhoto, PhotoSource } from '../utils/jobs/forms';
 import { newId } from './ids';
-import { HOLDS_PHOTOS_AS_TEXT } from './photoFile';
-import type { HeldPhoto } from './photos';
+import { holdPhoto, HOLDS_PHOTOS_AS_TEXT } from './photoFile';
 
 const LONGEST_SIDE_PIXELS = 1280;
 const JPEG_QUALITY = 0.6;
@@ -31,10 +30,7 @@ async function shrink({
   });
   context.release();
   image.release();
-  return {
-    id: newId(),
-    uri: saved.base64 ? `data:image/jpeg;base64,${saved.base64}` : saved.uri,
-  };
+  return holdPhoto(newId(), saved);
 }
 
 /** Gives each photo as soon as it is shrunk. One at a time, since a cheap phone has little memory. */

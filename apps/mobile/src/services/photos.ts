@@ -1,12 +1,7 @@
+import type { HeldPhoto } from '../utils/jobs/forms';
 import { call } from './http';
 import { photoPart } from './photoFile';
 import { SERVER_URL } from './serverUrl';
-
-/** A photo that is on the phone and not yet part of anything sent. Its id is its idempotency key. */
-export interface HeldPhoto {
-  id: string;
-  uri: string;
-}
 
 const TRANSFER_TIMEOUT_MS = 90_000;
 

@@ -1,10 +1,10 @@
-import { Inter_400Regular } from '@expo-google-fonts/inter/400Regular';
-import { Inter_500Medium } from '@expo-google-fonts/inter/500Medium';
-import { Inter_600SemiBold } from '@expo-google-fonts/inter/600SemiBold';
-import { Inter_700Bold } from '@expo-google-fonts/inter/700Bold';
-import MaterialDesignIcons from '@react-native-vector-icons/material-design-icons/fonts/MaterialDesignIcons.ttf';
+import Inter_400Regular from '../../assets/fonts/Inter_400Regular.ttf';
+import Inter_500Medium from '../../assets/fonts/Inter_500Medium.ttf';
+import Inter_600SemiBold from '../../assets/fonts/Inter_600SemiBold.ttf';
+import Inter_700Bold from '../../assets/fonts/Inter_700Bold.ttf';
+import MaterialDesignIcons from '../../assets/fonts/MaterialDesignIcons.ttf';
 
-/** Loaded at start, which Expo Go can do too. package.json keeps the icon font from being linked in a second time. */
+/** Made by scripts/fonts.mjs. package.json keeps the whole icon font from being linked in as well. */
 export const FONTS = {
   Inter_400Regular,
   Inter_500Medium,

@@ -1,10 +1,14 @@
-import {
-  MaterialDesignIcons,
-  type MaterialDesignIconsIconName,
-} from '@react-native-vector-icons/material-design-icons/static';
+import { createIconSet } from '@react-native-vector-icons/common';
+import glyphs from '../../assets/glyphs.generated.json';
 import { colors, type ColorName } from '../../theme';
 
-export type GlyphName = MaterialDesignIconsIconName;
+/** Any Material Design icon, once `npm run fonts -w apps/mobile` has seen it in the source. */
+export type GlyphName = keyof typeof glyphs;
+
+const MaterialDesignIcons = createIconSet(glyphs, {
+  postScriptName: 'MaterialDesignIcons',
+  fontFileName: 'MaterialDesignIcons.ttf',
+});
 
 interface Props {
   name: GlyphName;

@@ -7,8 +7,14 @@ export type PhotoSource = 'camera' | 'gallery';
 export const PHOTO_SOURCES: readonly PhotoSource[] =
   Platform.OS === 'web' ? ['gallery'] : ['camera', 'gallery'];
 
+/** A photo that is on the phone and not yet part of anything sent. Its id is its idempotency key. */
+export interface HeldPhoto {
+  id: string;
+  uri: string;
+}
+
 export interface PhotoTray {
-  photos: readonly { id: string; uri: string }[];
+  photos: readonly HeldPhoto[];
   most: number;
   add: (source: PhotoSource) => void;
   remove: (id: string) => void;
