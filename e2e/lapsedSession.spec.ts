@@ -18,6 +18,12 @@ async function lapse(app, server) {
   await server.as(token).post('/auth/sign-out', {});
 }
 
+async function draftOn(app, request) {
+  await app.open(`requests/${request.id}/quote`);
+  await app.price('Cemento gris').fill('512');
+  await app.button('Volver').click();
+}
+
 test('a lapsed session asks to sign in, and its unsent work is kept for that account alone', async ({
   page,
 }) => {
@@ -50,14 +56,22 @@ test('a lapsed session asks to sign in, and its unsent work is kept for that acc
     await app.button('Editar').click();
     await expect(app.price('Cemento gris')).toHaveValue('475.00');
 
+    const [before, since] = [
+      await server.postRequest({ title: 'Empezada antes' }),
+      await server.postRequest({ title: 'Empezada después' }),
+    ];
+    await draftOn(app, before);
     await lapse(app, server);
     await app.open(`quotes/${quote.id}`);
-    await app.button('Entrar').click();
+    await expect(app.button('Entrar')).toBeVisible();
+    await draftOn(app, since);
+    await app.open('sign-in');
     await signIn(app, server, stranger);
     await app.open('top-up');
     await expect(app.button('Pagar con tarjeta')).toBeVisible();
     await app.open('quotes');
-    await expect(app.text('No tienes cotizaciones')).toBeVisible();
+    await expect(app.text(since.title)).toBeVisible();
+    await expect(app.text(before.title)).toHaveCount(0);
     await expect(app.text('Cambios sin enviar')).toHaveCount(0);
   } finally {
     await server.stop();

@@ -10,6 +10,10 @@ import {
 import { authorise } from '../services/http';
 import { forgetAccountData, keys, queryClient } from '../services/queryCache';
 import { tokenVault } from '../services/tokenVault';
+import { usePhoneDispatch } from '../store';
+import { noteWritten } from '../store/notes';
+
+export const SESSION_ENDED_AT = 'sessionEndedAt';
 
 interface Session {
   token: string | null;
@@ -28,6 +32,7 @@ export function SessionProvider({
   storedToken: string | null;
   children: ReactNode;
 }) {
+  const dispatch = usePhoneDispatch();
   // Calls carry the token from before the first render, since children's effects run ahead of ours.
   const [token, setToken] = useState(() => {
     authorise(
@@ -39,8 +44,9 @@ export function SessionProvider({
   const end = useCallback(async () => {
     authorise(null);
     setToken(null);
+    dispatch(noteWritten({ key: SESSION_ENDED_AT, value: Date.now() }));
     await Promise.all([tokenVault.clear(), forgetAccountData()]);
-  }, []);
+  }, [dispatch]);
 
   const begin = useCallback(
     async (signedIn: SignedIn) => {

@@ -1,6 +1,7 @@
 import { useMutation, useQuery } from '@tanstack/react-query';
-import { useSession } from '../context/SessionContext';
+import { SESSION_ENDED_AT, useSession } from '../context/SessionContext';
 import { accountApi } from '../services/api/accountApi';
+import { keepPhotosNamedIn } from '../services/photoFile';
 import { keys } from '../services/queryCache';
 import { usePhoneDispatch, usePhoneStore } from '../store';
 import { allDraftsDropped } from '../store/drafts';
@@ -15,25 +16,29 @@ function useClearPhone() {
   return () => {
     dispatch(allDraftsDropped());
     dispatch(notesCleared());
+    keepPhotosNamedIn({});
     return end();
   };
 }
 
 /**
  * A session that lapses leaves its unsent work for the same account to finish. Another account must
- * not inherit its notes, its top-up under way or its changes to sent quotes.
+ * not inherit its notes, its top-up under way or its drafts, but keeps the new quotes begun since.
  */
 export function useClaimPhone() {
   const store = usePhoneStore();
   const dropDraft = useDropDraft();
   const [ownerId, keepOwner] = useNote<string>('owner');
+  const [endedAt = 0] = useNote<number>(SESSION_ENDED_AT);
   // The draft waiting to be sent is still open in the editor.
   return (providerId: string, waitingRequestId: string | undefined) => {
     if (ownerId && ownerId !== providerId) {
       store.dispatch(notesCleared());
       for (const draft of Object.values(store.getState().drafts))
         if (
-          (draft.extraFor || draft.replaces) &&
+          (draft.extraFor ||
+            draft.replaces ||
+            (draft.savedAt ?? 0) <= endedAt) &&
           draft.requestId !== waitingRequestId
         )
           dropDraft(draft.id);
