@@ -2,7 +2,8 @@ import fc from 'fast-check';
 import { drawPicture } from '../apps/server/src/demo/samples/pictures';
 import { linesFor, REPAIR } from '../apps/server/test/support/client';
 import { customerPage } from './support/customerPage';
-import { expect, launchServer, test } from './support/fixtures';
+import { expect, test, testAlone } from './support/fixtures';
+import { sendPrices } from './support/jobs';
 
 const DESKTOP = { width: 1280, height: 900 };
 const MARKUP = '<img src=x onerror=alert(1)>';
@@ -220,10 +221,7 @@ test('totals equal exact arithmetic, and the rows add up to them', async ({
         unit: 'm',
       })),
     });
-    await shop.post('/quotes', {
-      requestId: request.id,
-      lines: linesFor(request, ...rows.map(row => row.centavos / 100)),
-    });
+    await sendPrices(shop, request, ...rows.map(row => row.centavos / 100));
     const exact = rows.reduce(
       (sum, row) => sum + BigInt(row.thousandths) * BigInt(row.centavos),
       0n,
@@ -247,12 +245,9 @@ test('totals equal exact arithmetic, and the rows add up to them', async ({
   expect(roundingRows).toBeGreaterThan(0);
 });
 
-test('the newest activity leads the list, and moving the clock expires a quote', async ({
-  app,
-  page,
-}) => {
-  const server = await launchServer();
-  try {
+testAlone(
+  'the newest activity leads the list, and moving the clock expires a quote',
+  async ({ app, page, server }) => {
     const customer = customerPage(page, server);
     const older = await server.postRequest({}, REPAIR);
     const newer = await server.postRequest();
@@ -269,10 +264,8 @@ test('the newest activity leads the list, and moving the clock expires a quote',
     await customer.requests.first().click();
     await customer.button('+7 días').click();
     await expect(customer.quotes).toContainText('Vencida');
-  } finally {
-    await server.stop();
-  }
-});
+  },
+);
 
 test('the payment page tops up with its test card', async ({
   app,

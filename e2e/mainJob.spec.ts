@@ -1,5 +1,6 @@
-import { linesFor, newPhone } from '../apps/server/test/support/client';
+import { newPhone } from '../apps/server/test/support/client';
 import { expect, test } from './support/fixtures';
+import { sendPrices } from './support/jobs';
 
 const THREE_ITEMS = [
   { name: 'Cemento gris 42.5 kg', quantity: 10, unit: 'fundas' },
@@ -113,14 +114,8 @@ test('check 8: an acceptance is announced, shows the contact and charges the com
     await server.signUp({ balanceDop: 1000 }),
     await server.signUp({ balanceDop: 1000 }),
   ];
-  const quote = await winner.post('/quotes', {
-    requestId: request.id,
-    lines: linesFor(request, 10_000),
-  });
-  const rivalQuote = await rival.post('/quotes', {
-    requestId: request.id,
-    lines: linesFor(request, 12_000),
-  });
+  const quote = await sendPrices(winner, request, 10_000);
+  const rivalQuote = await sendPrices(rival, request, 12_000);
   await app.openAs(winner, 'quotes', { live: true });
   await server.accept(quote);
 

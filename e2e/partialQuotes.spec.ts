@@ -1,78 +1,11 @@
-import { linesFor } from '../apps/server/test/support/client';
 import { expect, test } from './support/fixtures';
-
-const listOf = count =>
-  Array.from({ length: count }, (_, index) => ({
-    name: `Artículo ${index + 1}`,
-    quantity: (index % 7) + 1,
-    unit: 'unidades',
-  }));
-const pricesOf = count =>
-  Array.from({ length: count }, (_, index) => 100 + index);
-const CEMENT_AND_SAND = [
-  { name: 'Cemento gris', quantity: 40, unit: 'fundas' },
-  { name: 'Arena lavada', quantity: 2.5, unit: 'metros' },
-];
-
-const sentOn = async (provider, request) =>
-  (await provider.get(`/quotes?requestId=${request.id}`)).items;
-const sentPrices = async (provider, request) =>
-  (await sentOn(provider, request))[0].lines.map(line => line.unitPriceDop);
-
-async function providerWhoPriced({ server, post }, items, prices) {
-  const provider = await server.signUp({ balanceDop: 20_000 });
-  const earlier = await post({ items });
-  await provider.post('/quotes', {
-    requestId: earlier.id,
-    lines: linesFor(earlier, ...prices),
-  });
-  return provider;
-}
-
-test('a remembered 40-line list goes from the feed to sent in 5 taps and no typing', async ({
-  app,
-  server,
-  post,
-}) => {
-  const provider = await providerWhoPriced(
-    { server, post },
-    listOf(40),
-    pricesOf(40),
-  );
-  const request = await post({
-    items: listOf(40).map(item => ({
-      ...item,
-      name: item.name.toUpperCase().replace('Í', 'I'),
-      unit: 'unidad',
-    })),
-  });
-  await app.openAs(provider);
-  await app.page.evaluate(() => {
-    window.touches = { pointerdown: 0, keydown: 0 };
-    for (const type of Object.keys(window.touches))
-      window.addEventListener(type, () => window.touches[type]++, true);
-  });
-
-  await app.card(request.title).click();
-  await app.button('Cotizar').click();
-  await expect(app.text('Recordamos 40 precios')).toBeVisible();
-  await app.inspect('remembered');
-  await app.button('LLENAR').click();
-  await app.inspect('filled');
-  await app.send();
-
-  await expect(app.card(request.title)).toContainText('Enviada');
-  expect(await app.page.evaluate(() => window.touches)).toEqual({
-    pointerdown: 5,
-    keydown: 0,
-  });
-  expect(await sentPrices(provider, request)).toEqual(pricesOf(40));
-});
+import { quoteOn } from './support/jobs';
+import { CEMENT_AND_SAND, listOf, pricesOf, sentPrices } from './support/lists';
 
 test('a new 40-line list needs only the digits and Next, and each row is in view', async ({
   app,
-  server,
   post,
+  server,
 }) => {
   const provider = await server.signUp({ balanceDop: 20_000 });
   const request = await post({ items: listOf(40) });
@@ -123,14 +56,13 @@ test('a 500-line list keeps what was typed in rows that left the screen, and can
 
 test('a blank row is never zero: Send offers to jump to it or mark it not in stock', async ({
   app,
-  server,
   post,
+  shop,
 }) => {
-  const provider = await server.signUp({ balanceDop: 1000 });
   const request = await post({
     items: [{ ...CEMENT_AND_SAND[0], quantity: 10 }, CEMENT_AND_SAND[1]],
   });
-  await app.openAs(provider, `requests/${request.id}/quote`);
+  await app.openAs(shop, `requests/${request.id}/quote`);
   await app.price('Cemento gris').fill('450');
   await app.button('Revisar y enviar').click();
   await expect(app.sheet).toContainText('Falta 1 artículo');
@@ -143,9 +75,10 @@ test('a blank row is never zero: Send offers to jump to it or mark it not in sto
   await expect(app.sheet).toContainText('No disponible: Arena lavada');
   await app.button('Enviar').click();
   await expect(app.card(request.title)).toContainText('Parcial');
-  expect(await sentOn(provider, request)).toMatchObject([
-    { totalDop: 4500, partial: true },
-  ]);
+  expect(await quoteOn(shop, request)).toMatchObject({
+    totalDop: 4500,
+    partial: true,
+  });
 });
 
 test('fees alone are no quote', async ({ app, post }) => {
@@ -160,12 +93,11 @@ test('fees alone are no quote', async ({ app, post }) => {
 
 test('short stock and another brand are priced and labelled', async ({
   app,
-  server,
   post,
+  shop,
 }) => {
-  const provider = await server.signUp({ balanceDop: 1000 });
   const request = await post({ items: CEMENT_AND_SAND });
-  await app.openAs(provider, `requests/${request.id}/quote`);
+  await app.openAs(shop, `requests/${request.id}/quote`);
   await app.price('Cemento gris').fill('450');
   await app.button('Más opciones de Cemento gris').click();
   await app.field('Cuánto tienes').fill('41');
@@ -188,7 +120,7 @@ test('short stock and another brand are priced and labelled', async ({
   await app.inspect('short-stock');
   await app.send();
   await expect(app.card(request.title)).toContainText('RD$11,700.00');
-  const [quote] = await sentOn(provider, request);
+  const quote = await quoteOn(shop, request);
   expect(quote.lines).toMatchObject([
     { offeredQuantity: 20, brand: 'Cibao', substitute: true },
     { offeredQuantity: 1.5 },
@@ -222,69 +154,17 @@ test('amounts are read as people type them, and an ambiguous one is asked about'
 
 test('the editor and the server round a total once, and the difference is shown', async ({
   app,
-  server,
   post,
+  shop,
 }) => {
-  const provider = await server.signUp({ balanceDop: 1000 });
   const request = await post({
     items: CEMENT_AND_SAND.map(item => ({ ...item, quantity: 0.5 })),
   });
-  await app.openAs(provider, `requests/${request.id}/quote`);
+  await app.openAs(shop, `requests/${request.id}/quote`);
   for (const { name } of request.items) await app.price(name).fill('100.01');
   await expect(app.editorFooter).toContainText('RD$100.01');
   await app.button('Revisar y enviar').click();
   await expect(app.sheet).toContainText('Redondeo−RD$0.01');
   await app.button('Enviar').click();
   await expect(app.card(request.title)).toContainText('RD$100.01');
-});
-
-test('a typed price outranks a remembered one, a fill can be undone, and a slipped zero is pointed out', async ({
-  app,
-  server,
-  post,
-}) => {
-  const provider = await providerWhoPriced(
-    { server, post },
-    CEMENT_AND_SAND,
-    [450, 1800],
-  );
-  const request = await post({ items: CEMENT_AND_SAND });
-  await app.openAs(provider, `requests/${request.id}/quote`);
-  await expect(app.text('antes RD$450.00')).toBeVisible();
-  await app.price('Cemento gris').fill('4750');
-  await app.button('LLENAR').click();
-  await expect(app.price('Arena lavada')).toHaveValue('1,800.00');
-  await app.button('DESHACER').click();
-  await expect(app.price('Arena lavada')).toHaveValue('');
-  await app.button('LLENAR').click();
-
-  await app.button('Revisar y enviar').click();
-  await expect(app.sheet).toContainText(
-    'Cemento gris: pusiste RD$4,750.00 y la última vez fue RD$450.00',
-  );
-  await expect(app.sheet).toContainText('Es un total alto');
-  await app.inspect('slipped-zero');
-  await app.button('Editar').click();
-  await expect(app.sheet).toHaveCount(0);
-  await app.price('Cemento gris').fill('475');
-  await app.send();
-  await expect(app.card(request.title)).toContainText('Enviada');
-  expect(await sentPrices(provider, request)).toEqual([475, 1800]);
-});
-
-test('remembered prices work with no signal', async ({ app, server, post }) => {
-  const provider = await providerWhoPriced(
-    { server, post },
-    CEMENT_AND_SAND,
-    [450, 1800],
-  );
-  const request = await post({ items: CEMENT_AND_SAND });
-  await app.openAs(provider);
-  await app.waitUntilStored(request.id, 'priceBook');
-  await app.loseSignal();
-  await app.page.reload();
-  await app.card(request.title).click();
-  await app.button('Cotizar').click();
-  await app.button('LLENAR').click();
-  await expect(app.editorFooter).toContainText('RD$22,500.00');
 });

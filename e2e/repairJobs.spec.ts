@@ -1,15 +1,7 @@
 import sharp from 'sharp';
 import { REPAIR } from '../apps/server/test/support/client';
 import { expect, test } from './support/fixtures';
-import {
-  cameraPhoto,
-  DIAGNOSIS,
-  diagnosisAt,
-  jobScreen,
-  quoteOn,
-  windowIn,
-  winJob,
-} from './support/jobs';
+import { cameraPhoto, quoteOn, windowIn, winJob } from './support/jobs';
 
 const LABOUR = 'mano de obra';
 
@@ -23,10 +15,10 @@ async function proposeExtra(app, title, fillIn) {
 
 test('a firm price with no visit, from the editor to the rating', async ({
   app,
+  job,
   post,
   server,
 }) => {
-  const job = jobScreen(app);
   const shop = await server.signUp({
     balanceDop: 1000,
     businessName: 'Taller de prueba',
@@ -76,10 +68,10 @@ test.describe('with the phone set to Tokyo', () => {
 
   test('a diagnosis is rescheduled, one extra is approved and one declined, and the job ends', async ({
     app,
+    job,
     post,
     server,
   }) => {
-    const job = jobScreen(app);
     const shop = await server.signUp({
       balanceDop: 2000,
       businessName: 'Taller de prueba',
@@ -191,127 +183,13 @@ test.describe('with the phone set to Tokyo', () => {
   });
 });
 
-test('a no-show is rescheduled, and a second one is reported with the form filled in', async ({
-  app,
-  post,
-  server,
-}) => {
-  const job = jobScreen(app);
-  const shop = await server.signUp({ balanceDop: 500 });
-  const request = await post({ siteVisit: true }, REPAIR);
-  await app.openAs(shop, `requests/${request.id}/quote`);
-  await app.price(LABOUR).fill('500');
-  await app.send();
-  await app.card(request.title).click();
-  await server.accept(await quoteOn(shop, request));
-  await expect(app.text('Llama al cliente y acuerden')).toBeVisible();
-  await expect(app.button('No se presentó')).toHaveCount(0);
-
-  for (const [opener, hours] of [
-    ['Poner horario', '8–10 a.m.'],
-    ['Reprogramar', '2–4 p.m.'],
-  ]) {
-    await app.button(opener).click();
-    await app.radio('Mañana').click();
-    await app.checkbox(hours).click();
-    await app.sheet.getByRole('button', { name: 'Confirmar' }).click();
-    await expect(app.sheet).toHaveCount(0);
-    await app.button('No se presentó').click();
-    await job.confirm('Anotar');
-  }
-  await app.inspect('record-no-show');
-  await app.button('Reportar').click();
-  await expect(app.radio('El cliente no responde')).toBeChecked();
-  await expect(app.field('Cuéntanos más')).toHaveValue(
-    /no se presentó.*2–4 p\.m\./,
-  );
-  await job.confirm('Enviar reporte');
-  await expect(app.button('Reprogramar')).toHaveCount(0);
-  expect(await quoteOn(shop, request)).toMatchObject({
-    status: 'disputed',
-    visit: { status: 'no_show' },
-    report: { reason: 'customer_unreachable' },
-  });
-});
-
-test('with the fee not credited, an extra of 12,000 makes a job of 12,800 and a further 590', async ({
-  app,
-  post,
-  server,
-}) => {
-  const job = jobScreen(app);
-  const shop = await server.signUp({ balanceDop: 1000 });
-  const request = await post({ siteVisit: true }, REPAIR);
-  const quote = await winJob(server, shop, request, DIAGNOSIS);
-  await shop.post(`/quotes/${quote.id}/visit/done`, {
-    findings: 'Discos rayados.',
-  });
-  await app.openAs(shop, `quotes/${quote.id}`);
-  await app.button('Proponer').click();
-  await app.field('Qué hay que hacer').fill('Discos nuevos');
-  await app.price(LABOUR).fill('12000');
-  await app.button('Volver').click();
-  await app.button('Seguir borrador').click();
-  await app.button('Revisar y enviar').click();
-  await expect(app.sheet).toContainText('RD$590.00');
-  await app.inspect('extra-confirm');
-  await job.confirm('Enviar');
-  const [extra] = (await quoteOn(shop, request)).extras;
-  await server.customer.post(`/customer/extras/${extra.id}/approve`);
-  await expect(job.money).toContainText(
-    'Comisión cobradaRD$640.00Total del trabajoRD$12,800.00',
-  );
-
-  await server.customer.post(`/customer/requests/${request.id}/cancel`);
-  await expect(job.money).toContainText('Comisión devueltaRD$640.00');
-  await expect(app.text('(809) 555-0142')).toHaveCount(0);
-  await expect(app.button('Completar')).toHaveCount(0);
-  await app.inspect('record-cancelled');
-});
-
-test('extras stop at five, can be withdrawn, and completing says what it ends', async ({
-  app,
-  post,
-  server,
-}) => {
-  const job = jobScreen(app);
-  const shop = await server.signUp({ balanceDop: 1000 });
-  const request = await post({}, REPAIR);
-  const quote = await winJob(server, shop, request, {
-    ...diagnosisAt(windowIn(2, 8)),
-    basis: 'firm',
-  });
-  for (const title of ['Aceite', 'Bujías', 'Correa', 'Filtro', 'Gomas'])
-    await shop.post(`/quotes/${quote.id}/extras`, { title, labourDop: 100 });
-  await app.openAs(shop, `quotes/${quote.id}`);
-  await expect(app.button('Proponer')).toBeDisabled();
-  await expect(app.text('Ya hay 5 adicionales')).toBeVisible();
-  await app.card('Correa').click();
-  await app.button('Retirar adicional').click();
-  await job.loseReply('**/extras/*/withdraw');
-  await job.confirm('Retirar');
-  await expect(app.card('Correa')).toContainText('Retirado');
-  await expect(app.button('Proponer')).toBeEnabled();
-
-  await app.button('Completar').click();
-  await expect(app.sheet).toContainText(
-    'Se retiran los 4 adicionales por aprobar: Aceite, Bujías, Filtro, Gomas.',
-  );
-  await expect(app.sheet).toContainText('Se cancela la visita');
-  await app.inspect('complete-question');
-  await job.loseReply('**/quotes/*/complete');
-  await job.confirm('Completar');
-  await expect(app.card('Gomas')).toContainText('Retirado');
-  await expect(app.text('Falta que el cliente confirme')).toBeVisible();
-});
-
 test('a quote starts from an earlier one, and a time that clashes is pointed out', async ({
   app,
+  job,
   post,
   server,
+  shop,
 }) => {
-  const job = jobScreen(app);
-  const shop = await server.signUp({ balanceDop: 1000 });
   const earlier = await post({}, REPAIR);
   await winJob(server, shop, earlier, {
     labourTasks: [
@@ -346,37 +224,4 @@ test('a quote starts from an earlier one, and a time that clashes is pointed out
   await app.inspect('clash');
   await app.send();
   await expect(app.card(request.title)).toContainText('RD$4,000.00');
-});
-
-test('findings cut off midway carry on from the photo that failed, and a lost reply still ends as done', async ({
-  app,
-  post,
-  server,
-}) => {
-  const job = jobScreen(app);
-  const shop = await server.signUp({ balanceDop: 500 });
-  const request = await post({ siteVisit: true }, REPAIR);
-  const quote = await winJob(server, shop, request, DIAGNOSIS);
-  await app.openAs(shop, `quotes/${quote.id}`);
-  await app.button('Anotar hallazgos').click();
-  await app.field('Qué encontraste').fill('Bomba de agua con fuga.');
-  await job.attach(...Array(7).fill(await cameraPhoto('tan')));
-  await expect(app.sheet).toContainText('6 de 6');
-  await job.inSheet('Quitar la foto 1').click();
-
-  let uploads = 0;
-  await app.page.route('**/photos', route =>
-    ++uploads === 3 ? route.abort() : route.continue(),
-  );
-  await job.inSheet('Enviar al cliente').click();
-  await expect(app.sheet).toContainText('Sin conexión');
-  await job.loseReply('**/visit/done');
-  await job.confirm('Enviar al cliente');
-  await expect(app.text('Bomba de agua con fuga.')).toBeVisible();
-  await expect(app.button('Proponer')).toBeEnabled();
-  expect(uploads).toBe(6);
-  expect((await quoteOn(shop, request)).visit.photos).toHaveLength(5);
-  await expect
-    .poll(() => app.page.evaluate(() => Object.keys(localStorage).join()))
-    .not.toContain('notes/findings');
 });

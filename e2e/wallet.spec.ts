@@ -1,5 +1,5 @@
-import { linesFor } from '../apps/server/test/support/client';
 import { expect, test } from './support/fixtures';
+import { sendPrices } from './support/jobs';
 
 const balance = app => app.page.getByTestId('hero-figure');
 const payWith = (app, card) =>
@@ -10,8 +10,8 @@ const payWith = (app, card) =>
 
 test('check 6: with no balance a send is blocked, and a top-up leads back to the intact draft', async ({
   app,
-  server,
   post,
+  server,
 }) => {
   const provider = await server.signUp();
   const request = await post();
@@ -105,8 +105,8 @@ test('a top-up whose reply is lost resumes after a restart as the same one', asy
 
 test('each row of the wallet explains itself and opens its quote', async ({
   app,
-  server,
   post,
+  server,
 }) => {
   const provider = await server.signUp({ balanceDop: 2500 });
   const [small, cancelled, large, waiting] = [
@@ -115,16 +115,11 @@ test('each row of the wallet explains itself and opens its quote', async ({
     await post(),
     await post(),
   ];
-  const quote = (request, price) =>
-    provider.post('/quotes', {
-      requestId: request.id,
-      lines: linesFor(request, price),
-    });
-  await quote(waiting, 8200);
+  await sendPrices(provider, waiting, 8200);
   const [smallQuote, cancelledQuote, largeQuote] = [
-    await quote(small, 800),
-    await quote(cancelled, 12_800),
-    await quote(large, 50_000),
+    await sendPrices(provider, small, 800),
+    await sendPrices(provider, cancelled, 12_800),
+    await sendPrices(provider, large, 50_000),
   ];
   await app.openAs(provider, 'wallet', { live: true });
   for (const sent of [smallQuote, cancelledQuote, largeQuote])

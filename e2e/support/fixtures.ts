@@ -1,22 +1,24 @@
 import { randomInt } from 'node:crypto';
 import { test as base, expect } from '@playwright/test';
 import { MATERIALS } from '../../apps/server/test/support/client';
+import { jobScreen, sendPrices } from './jobs';
 import { launchServer } from './launchServer';
 import { phoneApp } from './phoneApp';
 
 // The browser logs every refusal and dropped connection; the tests cause those on purpose.
 const EXPECTED_NOISE = /Failed to load resource|WebSocket connection to/;
 
+// eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
+async function newServer({}, use) {
+  const server = await launchServer();
+  await use(server);
+  await server.stop();
+}
+
 export const test = base.extend({
-  server: [
-    // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern
-    async ({}, use) => {
-      const server = await launchServer();
-      await use(server);
-      await server.stop();
-    },
-    { scope: 'worker', timeout: 120_000 },
-  ],
+  sharedServer: [newServer, { scope: 'worker', timeout: 120_000 }],
+
+  server: ({ sharedServer }, use) => use(sharedServer),
 
   /** The app on a phone in Piantini. Any error or warning in its console fails the test. */
   app: async ({ page, server }, use) => {
@@ -42,6 +44,26 @@ export const test = base.extend({
       ),
     );
   },
+
+  job: ({ app }, use) => use(jobScreen(app)),
+
+  shop: async ({ server }, use) =>
+    use(await server.signUp({ balanceDop: 1000 })),
+
+  /** A request for goods, and the shop's quote of DOP 10,000 on it. */
+  async sent({ shop, post }, use) {
+    const request = await post();
+    await use({ request, quote: await sendPrices(shop, request, 10_000) });
+  },
+
+  /** The same, accepted. */
+  async won({ server, sent }, use) {
+    await server.accept(sent.quote);
+    await use(sent);
+  },
 });
+
+/** For a test that moves the clock or reads all that a server holds. */
+export const testAlone = test.extend({ server: newServer });
 
 export { expect, launchServer };

@@ -1,6 +1,7 @@
+import { expect } from '@playwright/test';
 import sharp from 'sharp';
+import { linesFor } from '../../apps/server/test/support/client';
 import { dayOf, daysAfter, instantOn } from '../../packages/domain/src/days';
-import { expect } from './fixtures';
 
 /** A two-hour window, in Dominican time. */
 export function windowIn(days, hour) {
@@ -22,6 +23,12 @@ export const diagnosisAt = window => ({
   visit: { place: 'customer', windows: [window] },
 });
 
+export const sendPrices = (shop, request, ...prices) =>
+  shop.post('/quotes', {
+    requestId: request.id,
+    lines: linesFor(request, ...prices),
+  });
+
 export async function winJob(server, shop, request, offer, choices = {}) {
   const quote = await shop.post('/quotes', { requestId: request.id, ...offer });
   await server.accept(quote, {
@@ -31,8 +38,12 @@ export async function winJob(server, shop, request, offer, choices = {}) {
   return quote;
 }
 
-export const quoteOn = async (shop, request) =>
-  (await shop.get(`/quotes?requestId=${request.id}`)).items[0];
+/** The shop's one quote on a request, if it has any. A second fails the test. */
+export async function quoteOn(shop, request) {
+  const { items } = await shop.get(`/quotes?requestId=${request.id}`);
+  expect(items.length).toBeLessThan(2);
+  return items[0];
+}
 
 /** As large as a phone's camera makes them. */
 export const cameraPhoto = async background => ({
