@@ -15,6 +15,11 @@ const ADVICE: Partial<Record<TypingProblem, string>> = {
 
 /** Zero is allowed: no commission and no minimum are both valid terms. */
 export function amountArgument(text: string) {
+  // A shell turns RD$150 into RD50, which would pass for an amount.
+  if (/^\s*rd[\d.,]/i.test(text))
+    throw new InvalidArgumentError(
+      'Leave RD$ out: the shell takes $ and a digit for a variable.',
+    );
   const typed = parseAmount(text);
   if (typed.ok) return toDop(typed.value);
   if (typed.problem === 'zero') return 0;

@@ -7,6 +7,7 @@ import {
 } from '@cotiza/domain';
 import { Argument, type Command } from 'commander';
 import { amountArgument, idArgument } from './arguments';
+import { OpsError } from './client';
 import { listing, type Desk } from './desk';
 import { dominicanTime, tableOf, type Columns } from './output';
 
@@ -15,6 +16,7 @@ const REPORT_COLUMNS: Columns<ProblemReport> = {
     row.id,
     dominicanTime(row.createdAt),
     row.requestTitle,
+    `job ${row.quoteId}`,
     `by ${row.providerId}`,
   ],
   Problem: row => [row.reason, row.text, row.photoUrl],
@@ -73,14 +75,19 @@ export function addReportCommands(program: Command, desk: Desk) {
         id: string,
         outcome: string,
         { note, refund }: { note: string; refund?: number },
-      ) =>
+      ) => {
+        if (outcome === 'void' && refund !== undefined)
+          throw new OpsError(
+            'Voiding refunds all of the commission, so it takes no --refund.',
+          );
         show(
           await call(`POST /ops/reports/${id}/resolve`, {
             outcome,
             note,
             refundDop: refund,
           }),
-        ),
+        );
+      },
     );
 
   program
