@@ -22,6 +22,13 @@ export class Refusal extends Error {
   }
 }
 
+/** For `catch`: the caller gets the refusal, and the log its cause. */
+export const refuseAs =
+  (code: RefusalCode) =>
+  (cause: unknown): never => {
+    throw Object.assign(new Refusal(code), { cause });
+  };
+
 export function invalidFields(
   problems: readonly (FieldProblem & { message?: string })[],
 ) {

@@ -1,6 +1,7 @@
 import { expect, test } from 'vitest';
 import { CONTACT, REPAIR } from './support/client';
-import { DAY, HOUR, shareServer, tryGet, uploadPhoto } from './support/scenes';
+import { DAY, HOUR, shareServer, tryGet } from './support/scenes';
+import { uploadPhoto } from './support/uploads';
 
 const server = shareServer();
 

@@ -1,8 +1,7 @@
-import { afterAll, expect, test } from 'vitest';
-import { startTestServer } from './support/server';
+import { expect, test } from 'vitest';
+import { shareServer } from './support/scenes';
 
-const server = await startTestServer();
-afterAll(() => server.stop());
+const server = shareServer();
 
 test.each([
   ['Pagar con tarjeta de prueba', 'Pago aprobado', 1250.5],

@@ -1,15 +1,14 @@
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { linesFor, MATERIALS, REPAIR } from './support/client';
-import { asUpload, picture } from './support/everyRoute';
-import { startTestServer } from './support/server';
+import { shareServer } from './support/scenes';
+import { asUpload, blankImage } from './support/uploads';
 
-let server, shop;
+const server = shareServer();
+let shop;
 beforeAll(async () => {
-  server = await startTestServer();
   shop = await server.signUp({ balanceDop: 5000 });
   await server.ops.patch('/ops/settings', { commissionPercent: 0.01 });
 });
-afterAll(() => server.stop());
 
 const several = (length, make) =>
   Array.from({ length }, (_, index) => make(`n${index}`));
@@ -81,15 +80,15 @@ test('a body or a photo that is too large gets 413', async () => {
 test('a photo is a JPEG, PNG or WebP of a sane size, whatever it claims to be', async () => {
   for (const format of ['jpeg', 'png', 'webp'])
     expect(
-      (await upload(await picture().toFormat(format).toBuffer())).status,
+      (await upload(await blankImage().toFormat(format).toBuffer())).status,
     ).toBe(201);
   for (const bytes of [
     '',
     'not an image',
     '<svg xmlns="http://www.w3.org/2000/svg" width="8" height="8"/>',
-    await picture().gif().toBuffer(),
-    (await picture().jpeg().toBuffer()).subarray(0, 100),
-    await picture(8000, 8000).png().toBuffer(),
+    await blankImage().gif().toBuffer(),
+    (await blankImage().jpeg().toBuffer()).subarray(0, 100),
+    await blankImage(8000, 8000).png().toBuffer(),
   ])
     expect((await upload(bytes)).body.error.code).toBe('bad_photo');
 });

@@ -1,13 +1,9 @@
 import { customerQuoteSchema, providerQuoteSchema } from '@cotiza/domain';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { linesFor, PIANTINI, REPAIR } from './support/client';
-import { startTestServer } from './support/server';
+import { shareServer } from './support/scenes';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = shareServer();
 
 test('a visitor finds a request, signs up to quote it, wins it and pays the commission', async () => {
   const request = await server.postRequest();
@@ -47,10 +43,7 @@ test('a visitor finds a request, signs up to quote it, wins it and pays the comm
     loss: { rank: 2, of: 2, winnerComplete: true },
   });
   expect(await rival.balance()).toBe(1000);
-  expect(await server.ops.get('/ops/reconciliation')).toEqual({
-    ok: true,
-    problems: [],
-  });
+  await server.expectBooksToAgree();
 });
 
 test('a diagnosis leads to a visit, an approved repair and a rating', async () => {
@@ -84,10 +77,7 @@ test('a diagnosis leads to a visit, an approved repair and a rating', async () =
     ratingCount: 1,
     balanceDop: 375,
   });
-  expect(await server.ops.get('/ops/reconciliation')).toEqual({
-    ok: true,
-    problems: [],
-  });
+  await server.expectBooksToAgree();
 });
 
 test('ids in capitals and blank filters mean what their plain forms do', async () => {

@@ -1,15 +1,8 @@
-import { eq } from 'drizzle-orm';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { expect, test } from 'vitest';
 import { runOps } from '../src/ops/cli/runOps';
-import { providers } from '../src/providers/tables';
-import { linesFor } from './support/client';
-import { startTestServer } from './support/server';
+import { shareServer } from './support/scenes';
 
-let server;
-beforeAll(async () => {
-  server = await startTestServer();
-});
-afterAll(() => server.stop());
+const server = shareServer();
 
 async function run(args, environment = {}) {
   const lines = [];
@@ -28,16 +21,6 @@ async function ops(...args) {
   return text;
 }
 
-async function winJob(shop, request) {
-  const { id, ...posted } = request ?? (await server.postRequest());
-  return server.accept(
-    await shop.post('/quotes', {
-      requestId: id,
-      lines: linesFor(posted, 10_000),
-    }),
-  );
-}
-
 test('the commission is shown, and set as people type it', async () => {
   expect(
     await ops('commission', '--rate', '4,5%', '--minimum', 'RD$1,200.50'),
@@ -52,10 +35,16 @@ test('the commission is shown, and set as people type it', async () => {
 
 test.each([
   [['commission', '--minimum', '1.500'], 'Write 1,500.00 or 1.50'],
+  // What a shell leaves of RD$150.
+  [['commission', '--minimum', 'RD50'], 'Leave RD$ out'],
   [['commission', '--rate', '101'], 'commissionPercent'],
   [['review', '12'], 'Give the whole id'],
   [['review', crypto.randomUUID()], 'Not found'],
   [['void', crypto.randomUUID()], '--note'],
+  [
+    ['resolve', crypto.randomUUID(), 'void', '--refund', '9', '--note', 'No'],
+    'takes no --refund',
+  ],
   [['reports', '--status', 'late'], 'status'],
   [['debtors', '--limit', 'all'], 'limit'],
   [['debtors', '--url', 'nowhere'], 'No answer from nowhere'],
@@ -68,10 +57,8 @@ test.each([
 });
 
 test('a report is listed without its control characters, reviewed and resolved', async () => {
-  const shop = await server.signUp({ balanceDop: 1000 });
-  const { id: quoteId } = await winJob(shop);
-  const { id } = await shop.post('/reports', {
-    quoteId,
+  const { provider: shop, quote, report } = await server.won();
+  const { id } = await report({
     reason: 'other',
     text: 'No\u009b2J\rpaga\u202enada',
   });
@@ -83,7 +70,7 @@ test('a report is listed without its control characters, reviewed and resolved',
   expect(await shop.balance()).toBe(620.5);
   expect(await ops('reports')).toBe('None.');
   expect(await ops('reports', '--status', 'resolved')).toContain(id);
-  expect(await ops('void', quoteId, '--note', 'Duplicado')).toContain(
+  expect(await ops('void', quote.id, '--note', 'Duplicado')).toContain(
     'RD$500.00',
   );
   expect(await shop.balance()).toBe(1000);
@@ -122,7 +109,7 @@ test('providers are found by name, phone or id, a page at a time, and given badg
 test('a debtor is listed until they top up', async () => {
   const request = await server.postRequest();
   const shop = await server.signUp({ requestId: request.id });
-  await winJob(shop, request);
+  await server.won({ provider: shop, request });
   expect(await ops('debtors')).toContain('−RD$500.00');
   await server.topUp(shop, 500);
   expect(await ops('debtors')).toBe('None.');
@@ -130,30 +117,28 @@ test('a debtor is listed until they top up', async () => {
 
 test("late cancellations carry their provider's count on every page", async () => {
   const shop = await server.signUp({ balanceDop: 2000 });
-  const cancel = job =>
-    server.customer.post(`/customer/requests/${job.requestId}/cancel`);
   const [prompt, ...late] = [
-    await winJob(shop),
-    await winJob(shop),
-    await winJob(shop),
+    await server.won({ provider: shop }),
+    await server.won({ provider: shop }),
+    await server.won({ provider: shop }),
   ];
-  await cancel(prompt);
+  await prompt.cancel();
   await server.advanceClock(48 * 3600);
-  for (const job of late) await cancel(job);
+  for (const job of late) await job.cancel();
   const { items, nextCursor } = await server.ops.get(
     '/ops/late-cancellations?limit=1',
   );
   expect(items).toMatchObject([
     {
-      quoteId: late[1].id,
+      quoteId: late[1].quote.id,
       providerCount: 2,
       reason: 'hours_passed',
       refundedDop: 500,
     },
   ]);
   const rest = await ops('late-cancellations', '--cursor', nextCursor);
-  expect(rest).toMatch(new RegExp(`│ 2 .*${late[0].id}`, 's'));
-  expect(rest).not.toContain(prompt.id);
+  expect(rest).toMatch(new RegExp(`│ 2 .*${late[0].quote.id}`, 's'));
+  expect(rest).not.toContain(prompt.quote.id);
 });
 
 test('only deletions that leave money or a live job are listed', async () => {
@@ -162,10 +147,10 @@ test('only deletions that leave money or a live job are listed', async () => {
     await server.signUp({ balanceDop: 300 }),
     await server.signUp(),
   ];
-  const job = await winJob(shops[0]);
+  const job = await server.won({ provider: shops[0] });
   for (const shop of shops) await shop.post('/account/deletion');
   const listed = await ops('deletions');
-  expect(listed).toContain(job.id);
+  expect(listed).toContain(job.quote.id);
   expect(listed).toContain('RD$300.00');
   expect(listed).not.toContain(shops[2].profile.id);
 });
@@ -191,10 +176,9 @@ test("a deleted account's whole balance is recorded as repaid, once", async () =
 test('reconcile fails while a balance differs from its ledger', async () => {
   const { id } = (await server.signUp()).profile;
   const setBalance = balance =>
-    server.services.db
-      .update(providers)
-      .set({ balance })
-      .where(eq(providers.id, id));
+    server.query(
+      `update providers set balance = ${balance} where id = '${id}'`,
+    );
   await setBalance(1);
   expect(await run(['reconcile'])).toEqual({
     code: 1,

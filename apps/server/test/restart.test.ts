@@ -1,17 +1,14 @@
-import { mkdtemp, rm } from 'node:fs/promises';
-import { tmpdir } from 'node:os';
-import { join } from 'node:path';
 import { expect, onTestFinished, test } from 'vitest';
 import { createTestDatabase } from './support/database';
-import { DAY, uploadPhoto, withScenes } from './support/scenes';
+import { tempFolder } from './support/process';
+import { DAY, withScenes } from './support/scenes';
+import { uploadPhoto } from './support/uploads';
 import { startTestServer } from './support/server';
 
 test('sessions, money, photos, keys and the clock survive a restart, and work that fell due is done', async () => {
-  const folder = await mkdtemp(join(tmpdir(), 'cotiza-restart-'));
-  onTestFinished(() => rm(folder, { recursive: true }));
   const storage = process.env.TEST_DATABASE_URL
     ? { DATABASE_URL: await createTestDatabase() }
-    : { DATA_DIR: folder };
+    : { DATA_DIR: await tempFolder() };
   const topUp = [
     '/wallet/topups',
     { amountDop: 300 },

@@ -1,9 +1,9 @@
 import { REQUEST_KINDS } from '@cotiza/domain';
 import { afterAll, beforeAll, expect, test } from 'vitest';
 import { linesFor } from './support/client';
+import { DAY } from './support/scenes';
 import { startTestServer } from './support/server';
 
-const DAY = 24 * 3600;
 let server;
 beforeAll(async () => {
   server = await startTestServer({ DEMO_SEED: '1' });

@@ -1,20 +1,18 @@
 import fc from 'fast-check';
-import { afterAll, beforeAll, expect, test } from 'vitest';
+import { beforeAll, expect, test } from 'vitest';
 import { startTranslations } from '../../mobile/src/i18n';
 import {
   writeJobRecord,
   writePickingList,
 } from '../../mobile/src/utils/jobs/sharedText';
 import { REPAIR } from './support/client';
-import { startTestServer } from './support/server';
+import { shareServer } from './support/scenes';
 
-let server;
+const server = shareServer();
 let shop;
 beforeAll(async () => {
-  server = await startTestServer();
   shop = await server.signUp({ balanceDop: 20_000 });
 });
-afterAll(() => server.stop());
 
 // Amounts are in centavos and quantities in thousandths. Halves make the roundings differ.
 const amount = fc.integer({ min: 1, max: 200_000 });

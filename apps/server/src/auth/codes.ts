@@ -9,7 +9,7 @@ import {
   type RefusalCode,
 } from '@cotiza/domain';
 import { and, desc, eq, gt, lt } from 'drizzle-orm';
-import { found, Refusal } from '../refusal';
+import { found, Refusal, refuseAs } from '../refusal';
 import { isSameSecret, sign } from '../secrets';
 import { transact, type Services, type Tx } from '../services';
 import { smsChallenges, smsMessages } from './tables';
@@ -109,9 +109,7 @@ export async function sendCode(
       code,
       text: `Tu código de Cotiza es ${code}. No lo compartas.`,
     })
-    .catch((cause: unknown) => {
-      throw Object.assign(new Refusal('sms_unavailable'), { cause });
-    });
+    .catch(refuseAs('sms_unavailable'));
   return { phone, resendAfterSeconds: POLICY.codeResendSeconds };
 }
 

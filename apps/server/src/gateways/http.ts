@@ -2,13 +2,8 @@ import { randomUUID } from 'node:crypto';
 import * as z from 'zod';
 import { isSecureUrl, type ProductionConfig } from '../config';
 import { systemClock } from './clock';
-import {
-  paymentReportSchema,
-  SIGNATURE_HEADER,
-  signCallback,
-  TIMESTAMP_HEADER,
-  type PaymentGateway,
-} from './payments';
+import { paymentReportSchema, type PaymentGateway } from './payments';
+import { signedHeaders } from './signatures';
 import type { SmsGateway } from './sms';
 
 const paymentPageSchema = z.object({
@@ -23,15 +18,10 @@ const paymentPageSchema = z.object({
 export function connectGateways(config: ProductionConfig) {
   async function postSigned(url: string, secret: string, message: object) {
     const body = JSON.stringify(message);
-    const timestamp = String(Math.floor(Date.now() / 1000));
     const response = await fetch(url, {
       method: 'POST',
       body,
-      headers: {
-        'content-type': 'application/json',
-        [TIMESTAMP_HEADER]: timestamp,
-        [SIGNATURE_HEADER]: signCallback(secret, timestamp, body),
-      },
+      headers: signedHeaders(secret, body, systemClock.now()),
       redirect: 'error',
       signal: AbortSignal.timeout(config.GATEWAY_TIMEOUT_MS),
     });

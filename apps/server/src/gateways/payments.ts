@@ -1,6 +1,5 @@
 import { dopField, idField, TRANSACTION_STATES } from '@cotiza/domain';
 import * as z from 'zod';
-import { sign } from '../secrets';
 
 /** What a gateway says of a payment, in a callback or when asked. */
 export const paymentReportSchema = z.object({
@@ -23,12 +22,3 @@ export interface PaymentGateway {
   ): Promise<{ paymentRef: string; paymentUrl: string }>;
   ask(order: PaymentOrder): Promise<PaymentReport>;
 }
-
-export const TIMESTAMP_HEADER = 'cotiza-timestamp';
-export const SIGNATURE_HEADER = 'cotiza-signature';
-
-export const signCallback = (
-  secret: string,
-  unixSeconds: string,
-  rawBody: string,
-) => sign(secret, `${unixSeconds}.${rawBody}`);

@@ -1,9 +1,4 @@
-import {
-  idField,
-  parsePhone,
-  QUOTE_MOVES,
-  type PageQuery,
-} from '@cotiza/domain';
+import { idField, parsePhone, type PageQuery } from '@cotiza/domain';
 import {
   and,
   eq,
@@ -18,7 +13,7 @@ import {
 } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import { cutPage, mapPage } from '../db/paging';
-import { summariseDeletion } from '../providers/deletion';
+import { isLiveJob, summariseDeletion } from '../providers/deletion';
 import { providers } from '../providers/tables';
 import { profileView } from '../providers/views';
 import { quotes } from '../quotes/tables';
@@ -77,14 +72,13 @@ export async function listUnsettledDeletions(
   query: PageQuery,
   now: Date,
 ) {
-  const isLive = inArray(quotes.status, [...QUOTE_MOVES.void.from]);
   const unsettled = and(
     isNotNull(providers.deletionRequestedAt),
     or(
       gt(providers.balance, 0),
       inArray(
         providers.id,
-        db.select({ id: quotes.providerId }).from(quotes).where(isLive),
+        db.select({ id: quotes.providerId }).from(quotes).where(isLiveJob),
       ),
     ),
   );
@@ -99,7 +93,7 @@ export async function listUnsettledDeletions(
     const live = await db
       .select({ id: quotes.id })
       .from(quotes)
-      .where(and(eq(quotes.providerId, id), isLive));
+      .where(and(eq(quotes.providerId, id), isLiveJob));
     const { purgeAt } = await summariseDeletion(db, id, now);
     items.push({
       providerId: id,

@@ -24,6 +24,8 @@ export const isLeaving = and(
   isNull(providers.purgedAt),
 );
 
+export const isLiveJob = inArray(quotes.status, [...QUOTE_MOVES.void.from]);
+
 /** What a provider leaves behind: shown to them beforehand, and to operations afterwards. */
 export async function summariseDeletion(
   db: Database,
@@ -35,10 +37,7 @@ export async function summariseDeletion(
   return {
     balanceDop: toDop(provider.balance),
     sentQuotes: await db.$count(quotes, and(theirs, eq(quotes.status, 'sent'))),
-    liveJobs: await db.$count(
-      quotes,
-      and(theirs, inArray(quotes.status, [...QUOTE_MOVES.void.from])),
-    ),
+    liveJobs: await db.$count(quotes, and(theirs, isLiveJob)),
     purgeAt: later(
       provider.deletionRequestedAt ?? now,
       POLICY.purgeAfterDays * DAY_MS,

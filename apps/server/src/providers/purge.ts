@@ -1,5 +1,5 @@
-import { DAY_MS, later, POLICY, type Offer, type Work } from '@cotiza/domain';
-import { and, eq, inArray, isNotNull, lte, sql } from 'drizzle-orm';
+import { DAY_MS, later, POLICY, type Work } from '@cotiza/domain';
+import { and, eq, inArray, isNotNull, lte, or, sql } from 'drizzle-orm';
 import { smsChallenges, smsMessages } from '../auth/tables';
 import { extras } from '../extras/tables';
 import { idempotencyKeys } from '../http/tables';
@@ -30,25 +30,35 @@ const withoutWords = <Typed extends Work>(work: Typed): Typed => ({
   lines: work.lines.map(line => ({ ...line, brand: null })),
 });
 
-async function eraseQuotes({ db }: Tx, providerId: string) {
-  const theirs = eq(quotes.providerId, providerId);
-  const quoteIds = db.select({ id: quotes.id }).from(quotes).where(theirs);
-  for (const quote of await db
+const quoteIdsOf = ({ db }: Tx, providerId: string) =>
+  db
+    .select({ id: quotes.id })
+    .from(quotes)
+    .where(eq(quotes.providerId, providerId));
+
+async function eraseQuotes(tx: Tx, providerId: string) {
+  const { db } = tx;
+  const quoteIds = quoteIdsOf(tx, providerId);
+  const theirQuotes = await db
     .select({ id: quotes.id, offer: quotes.offer })
     .from(quotes)
-    .where(theirs)) {
-    const offer: Offer = { ...withoutWords(quote.offer), note: '' };
-    await db.update(quotes).set({ offer }).where(eq(quotes.id, quote.id));
-  }
-  for (const extra of await db
+    .where(eq(quotes.providerId, providerId));
+  for (const { id, offer } of theirQuotes)
+    await db
+      .update(quotes)
+      .set({ offer: { ...withoutWords(offer), note: '' } })
+      .where(eq(quotes.id, id));
+
+  const theirExtras = await db
     .select()
     .from(extras)
-    .where(inArray(extras.quoteId, quoteIds))) {
+    .where(inArray(extras.quoteId, quoteIds));
+  for (const { id, work } of theirExtras)
     await db
       .update(extras)
-      .set({ title: ERASED, work: withoutWords(extra.work) })
-      .where(eq(extras.id, extra.id));
-  }
+      .set({ title: ERASED, work: withoutWords(work) })
+      .where(eq(extras.id, id));
+
   await db
     .delete(quoteVersions)
     .where(inArray(quoteVersions.quoteId, quoteIds));
@@ -56,26 +66,33 @@ async function eraseQuotes({ db }: Tx, providerId: string) {
     .update(visits)
     .set({ findings: null, photos: [] })
     .where(inArray(visits.quoteId, quoteIds));
+}
+
+/** Their reports, and what operations wrote about those and their jobs. */
+async function eraseReports(tx: Tx, providerId: string) {
+  const { db } = tx;
+  const theirs = eq(reports.providerId, providerId);
   await db
     .update(reports)
     .set({ text: '', photoUrl: null, note: null })
-    .where(eq(reports.providerId, providerId));
+    .where(theirs);
 
-  const reportIds = db
-    .select({ id: reports.id })
-    .from(reports)
-    .where(eq(reports.providerId, providerId));
+  const reportIds = db.select({ id: reports.id }).from(reports).where(theirs);
   const subject = sql`(${auditLog.details} ->> 'id')::uuid`;
   await db
     .update(auditLog)
     .set({ details: sql`${auditLog.details} - 'note'` })
     .where(
-      sql`${inArray(subject, quoteIds)} or ${inArray(subject, reportIds)}`,
+      or(
+        inArray(subject, quoteIdsOf(tx, providerId)),
+        inArray(subject, reportIds),
+      ),
     );
 }
 
 async function purgeProvider(tx: Tx, providerId: string) {
   const { db } = tx;
+  // The request's lock is what guards its quotes.
   const theirRequests = db
     .select({ id: quotes.requestId })
     .from(quotes)
@@ -104,6 +121,7 @@ async function purgeProvider(tx: Tx, providerId: string) {
     .set({ contact: null })
     .where(inArray(requests.id, won));
   await eraseQuotes(tx, providerId);
+  await eraseReports(tx, providerId);
   for (const table of [reviews, photos, priceBook])
     await db.delete(table).where(eq(table.providerId, providerId));
   await db.delete(idempotencyKeys).where(eq(idempotencyKeys.owner, providerId));

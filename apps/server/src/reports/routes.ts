@@ -13,6 +13,7 @@ import { eq, inArray } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { showToProvider } from '../quotes/reading';
+import { listReports } from './reading';
 import {
   fileReport,
   resolveReport,
@@ -20,7 +21,6 @@ import {
   voidUnreportedJob,
 } from './reports';
 import { reports } from './tables';
-import { listReports } from './views';
 
 const byStatus = pageQuery.extend({ status: commaList(z.enum(REPORT_STATES)) });
 

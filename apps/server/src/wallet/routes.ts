@@ -5,40 +5,14 @@ import {
   startedTopUpSchema,
   walletSchema,
 } from '@cotiza/domain';
-import type { FastifyRequest } from 'fastify';
-import {
-  paymentReportSchema,
-  SIGNATURE_HEADER,
-  signCallback,
-  TIMESTAMP_HEADER,
-} from '../gateways/payments';
+import { paymentReportSchema } from '../gateways/payments';
+import { isFreshlySigned } from '../gateways/signatures';
 import type { Api } from '../http/api';
 import { Refusal } from '../refusal';
-import { isSameSecret } from '../secrets';
-import { readTogether, type Services } from '../services';
+import { readTogether } from '../services';
+import { readWallet } from './reading';
 import { recordRepayment, repaymentSchema } from './repayments';
 import { attachPaymentPage, openTopUp, settleTopUp } from './topUps';
-import { readWallet } from './views';
-
-const CALLBACK_TOLERANCE_SECONDS = 300;
-
-function checkSignature(
-  { config, clock }: Services,
-  { headers, rawBody }: FastifyRequest,
-) {
-  const timestamp = String(headers[TIMESTAMP_HEADER]);
-  const isFresh =
-    Math.abs(clock.now().getTime() / 1000 - Number(timestamp)) <=
-    CALLBACK_TOLERANCE_SECONDS;
-  const isSigned = isSameSecret(
-    String(headers[SIGNATURE_HEADER]),
-    signCallback(config.PAYMENT_SECRET, timestamp, rawBody),
-  );
-  if (!isFresh || !isSigned)
-    throw new Refusal('unauthorized', {
-      message: 'The signature is wrong or too old',
-    });
-}
 
 export function walletRoutes({ anyone, provider, operations, services }: Api) {
   provider(
@@ -80,7 +54,11 @@ export function walletRoutes({ anyone, provider, operations, services }: Api) {
       returns: okSchema,
     },
     async ({ body, request, change }) => {
-      checkSignature(services, request);
+      const { config, clock } = services;
+      if (!isFreshlySigned(config.PAYMENT_SECRET, request, clock.now()))
+        throw new Refusal('unauthorized', {
+          message: 'The signature is wrong or too old',
+        });
       await change(tx => settleTopUp(tx, body));
       return { ok: true };
     },

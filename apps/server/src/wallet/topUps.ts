@@ -11,7 +11,7 @@ import { and, eq, lte, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
 import type { PaymentReport } from '../gateways/payments';
 import { eachOf } from '../jobs/eachDue';
-import { found, invalidField, Refusal } from '../refusal';
+import { found, invalidField, refuseAs } from '../refusal';
 import { transact, type Services, type Tx } from '../services';
 import { announceRow, post } from './ledger';
 import { ledger } from './tables';
@@ -59,9 +59,7 @@ export async function attachPaymentPage(
     return { transaction: { ...transaction, paymentRef }, paymentUrl };
   const page = await payments
     .start({ transactionId: id, amountDop: transaction.amountDop }, origin)
-    .catch((cause: unknown) => {
-      throw Object.assign(new Refusal('payment_unavailable'), { cause });
-    });
+    .catch(refuseAs('payment_unavailable'));
   await db
     .update(ledger)
     .set(page)

@@ -1,19 +1,10 @@
 import {
   maskContacts,
   toDop,
-  type PageQuery,
   type TransactionReason,
-  type WalletPage,
   type WalletTx,
 } from '@cotiza/domain';
-import { and, count, eq, sql } from 'drizzle-orm';
-import type { Database } from '../db/database';
-import { cutPage, mapPage, newestFirst } from '../db/paging';
-import { findProvider } from '../providers/providers';
-import { quotes } from '../quotes/tables';
-import { found } from '../refusal';
-import { requests } from '../requests/tables';
-import { ledger, type LedgerRow } from './tables';
+import type { LedgerRow } from './tables';
 
 const TYPE_OF: Record<TransactionReason, WalletTx['type']> = {
   topup: 'topup',
@@ -47,41 +38,3 @@ export const transactionView = (
   createdAt: row.createdAt.toISOString(),
   settledAt: row.settledAt?.toISOString() ?? null,
 });
-
-export async function readWallet(
-  db: Database,
-  providerId: string,
-  query: PageQuery,
-): Promise<WalletPage> {
-  const { balance } = await findProvider(db, providerId);
-  const { exposure, sentQuotes } = found(
-    await db
-      .select({
-        exposure: sql`coalesce(sum(${quotes.commissionIfAccepted}), 0)`.mapWith(
-          Number,
-        ),
-        sentQuotes: count(),
-      })
-      .from(quotes)
-      .where(and(eq(quotes.providerId, providerId), eq(quotes.status, 'sent'))),
-  );
-  const { after, order, take } = newestFirst(ledger.seq, query);
-  const rows = await db
-    .select({ row: ledger, title: requests.title })
-    .from(ledger)
-    .leftJoin(quotes, eq(quotes.id, ledger.quoteId))
-    .leftJoin(requests, eq(requests.id, quotes.requestId))
-    .where(and(eq(ledger.providerId, providerId), after))
-    .orderBy(order)
-    .limit(take);
-  const page = mapPage(
-    cutPage(rows, query, ({ row }) => row.seq),
-    ({ row, title }) => transactionView(row, title),
-  );
-  return {
-    balanceDop: toDop(balance),
-    exposureDop: toDop(exposure),
-    sentQuotes,
-    ...page,
-  };
-}

@@ -1,7 +1,8 @@
 import { expect, test } from 'vitest';
 import { recordRequestEvent } from '../../src/events/record';
 import { transact } from '../../src/services';
-import { DAY_SECONDS, shareTwoServers, times } from './twoServers';
+import { DAY } from '../support/scenes';
+import { shareTwoServers, times } from './twoServers';
 
 const { either, funded, sent, accept, cancel, advanceClock, repairWithExtras } =
   shareTwoServers();
@@ -36,7 +37,7 @@ test('two servers that run the jobs at once do each thing once', async () => {
   const leaver = await funded();
   await leaver.post('/account/deletion');
 
-  await advanceClock(32 * DAY_SECONDS);
+  await advanceClock(32 * DAY);
 
   const events = await follow(100)();
   for (const [deals, history] of [

@@ -3,8 +3,6 @@ import { linesFor, REPAIR } from '../support/client';
 import { createTestDatabase } from '../support/database';
 import { startTestServer } from '../support/server';
 
-export const DAY_SECONDS = 86_400;
-
 export const times = (count, make) =>
   Promise.all(Array.from({ length: count }, (_, index) => make(index)));
 

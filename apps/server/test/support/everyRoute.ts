@@ -1,16 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { DEFAULTS } from '@cotiza/domain';
-import sharp from 'sharp';
 import { BUSINESS, linesFor, MATERIALS, newPhone, REPAIR } from './client';
-
-export const picture = (width = 8, height = 8) =>
-  sharp({ create: { width, height, channels: 3, background: 'red' } });
-
-export function asUpload(bytes, field = 'file') {
-  const form = new FormData();
-  form.set(field, new Blob([bytes], { type: 'image/jpeg' }), 'photo.jpg');
-  return form;
-}
+import { uploadPhoto } from './uploads';
 
 /** Every operation in the OpenAPI document, with the role that may call it. */
 export async function listRoutes(server) {
@@ -54,10 +45,7 @@ export async function furnishShop(server) {
     quoteId: disputed.id,
     ...complaint,
   });
-  const photo = await shop.post(
-    '/photos',
-    asUpload(await picture().jpeg().toBuffer()),
-  );
+  const photoUrl = await uploadPhoto(shop);
   const open = await server.postRequest();
   const now = Date.parse((await server.anyone.get('/settings')).now);
   const inHours = hours => new Date(now + hours * 3_600_000).toISOString();
@@ -72,7 +60,7 @@ export async function furnishShop(server) {
     [/requests\/{id}/, sent.requestId],
     [/reports\/{id}/, report.id],
     [/providers\/{id}/, shop.profile.id],
-    [/photos\/{id}/, photo.url.split('/').at(-1)],
+    [/photos\/{id}/, photoUrl.split('/').at(-1)],
   ];
   const bodies = {
     'POST /auth/sms/verify': { phone, code, business: BUSINESS },

@@ -1,14 +1,9 @@
 // What the tests of the rules share: a server for each file, and short ways to a given state.
-import { dayOf, instantOn } from '@cotiza/domain';
+import { dayOf, instantOn, later } from '@cotiza/domain';
 import { sql } from 'drizzle-orm';
-import sharp from 'sharp';
 import { io } from 'socket.io-client';
 import { afterAll, beforeAll, expect, onTestFinished, vi } from 'vitest';
-import {
-  SIGNATURE_HEADER,
-  signCallback,
-  TIMESTAMP_HEADER,
-} from '../../src/gateways/payments';
+import { signedHeaders } from '../../src/gateways/signatures';
 import { linesFor, REPAIR } from './client';
 import { startTestServer } from './server';
 
@@ -38,18 +33,6 @@ export async function everyPage(who, path) {
   }
   return items;
 }
-
-export const blankImage = (width = 8, height = 8) =>
-  sharp({ create: { width, height, channels: 3, background: 'gray' } });
-
-export function asUpload(bytes) {
-  const form = new FormData();
-  form.set('file', new Blob([bytes]), 'photo.jpg');
-  return form;
-}
-
-export const uploadPhoto = async (who, path = '/photos') =>
-  (await who.post(path, asUpload(await blankImage().jpeg().toBuffer()))).url;
 
 export function withScenes(server) {
   const now = () => server.services.clock.now();
@@ -147,15 +130,13 @@ export function withScenes(server) {
       { secret = server.services.config.PAYMENT_SECRET, age = 0 } = {},
     ) {
       const report = { transactionId: id, outcome, amountDop };
-      const timestamp = String(Math.floor(now() / 1000) - age);
-      return tryPost(server.anyone, '/payments/callback', report, {
-        [TIMESTAMP_HEADER]: timestamp,
-        [SIGNATURE_HEADER]: signCallback(
-          secret,
-          timestamp,
-          JSON.stringify(report),
-        ),
-      });
+      const signedAt = later(now(), -age * 1000);
+      return tryPost(
+        server.anyone,
+        '/payments/callback',
+        report,
+        signedHeaders(secret, JSON.stringify(report), signedAt),
+      );
     },
 
     async listen({ token }) {
