@@ -38,8 +38,8 @@ export async function transact<Result>(
     }),
   );
   services.feed.noteCommit();
-  for (const announcement of announcements)
-    services.announcer.emit('announcement', announcement);
+  if (announcements.length > 0)
+    services.announcer.emit('committed', announcements);
   return result;
 }
 

@@ -1,4 +1,5 @@
 import type { Actor, EventType } from '@cotiza/domain';
+import { builtOnce } from '../db/builtOnce';
 import type { QuoteRow } from '../quotes/tables';
 import type { Tx } from '../services';
 import { events } from './tables';
@@ -11,6 +12,10 @@ interface Happening {
   isConsequence?: boolean;
 }
 
+const insertEvent = builtOnce((db, event: typeof events.$inferInsert) =>
+  db.insert(events).values(event),
+);
+
 /** Logs what happened to a quote, its visit or an extra, and tells the provider's phones. */
 export async function recordQuoteEvent(
   tx: Tx,
@@ -20,7 +25,7 @@ export async function recordQuoteEvent(
   const { id: quoteId, requestId, providerId, status } = quote;
   const actor = isConsequence ? 'system' : usual.actor;
   const notable = !isConsequence && actor !== 'provider';
-  await tx.db.insert(events).values({
+  await insertEvent(tx.db, {
     type: event,
     actor,
     requestId,
@@ -42,7 +47,5 @@ export async function recordRequestEvent(
   type: EventType,
   actor: Actor,
 ) {
-  await tx.db
-    .insert(events)
-    .values({ type, actor, requestId, createdAt: tx.now });
+  await insertEvent(tx.db, { type, actor, requestId, createdAt: tx.now });
 }

@@ -6,28 +6,25 @@ import { found, Refusal } from '../refusal';
 import type { Tx } from '../services';
 import { providers, type ProviderRow } from './tables';
 
-const selectProvider = builtOnce(db =>
-  db
-    .select()
-    .from(providers)
-    .where(eq(providers.id, sql.placeholder('id'))),
+const selectProvider = builtOnce((db, { id }: { id: string }) =>
+  db.select().from(providers).where(eq(providers.id, id)),
 );
 
 export const findProvider = async (db: Database, id: string) =>
-  found(await selectProvider(db).execute({ id }));
+  found(await selectProvider(db, { id }));
 
-const lockInOrder = builtOnce(db =>
+const lockInOrder = builtOnce((db, { ids }: { ids: string[] }) =>
   db
     .select()
     .from(providers)
-    .where(isAmong(providers.id, 'ids'))
+    .where(isAmong(providers.id, ids))
     .orderBy(providers.id)
     .for('no key update'),
 );
 
 /** Locks come in one order everywhere: the request, its quotes, then providers by id, all at once. */
 export const lockProviders = (tx: Tx, ids: string[]) =>
-  lockInOrder(tx.db).execute({ ids });
+  lockInOrder(tx.db, { ids });
 
 export const lockProvider = async (tx: Tx, id: string) =>
   found(await lockProviders(tx, [id]));

@@ -1,5 +1,5 @@
 import { isUnderWay } from '@cotiza/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { builtOnce } from '../db/builtOnce';
 import { found, Refusal } from '../refusal';
 import { requests, type RequestRow } from '../requests/tables';
@@ -12,30 +12,33 @@ export interface Deal {
   quote: QuoteRow;
 }
 
-/** The quote `quoteId`, if it is `providerId`'s or that is null. */
-export const thisQuote = and(
-  eq(quotes.id, sql.placeholder('quoteId')),
-  eq(
-    quotes.providerId,
-    sql`coalesce(${sql.placeholder('providerId')}, ${quotes.providerId})`,
-  ),
-);
+export interface WhichQuote {
+  quoteId: string;
+  /** Null for anyone's. */
+  providerId: string | null;
+}
 
-const lockItsRequest = builtOnce(db =>
+export const isQuote = ({ quoteId, providerId }: WhichQuote) =>
+  and(
+    eq(quotes.id, quoteId),
+    providerId ? eq(quotes.providerId, providerId) : undefined,
+  );
+
+const lockItsRequest = builtOnce((db, which: WhichQuote) =>
   db
     .select()
     .from(requests)
     .where(
       eq(
         requests.id,
-        db.select({ id: quotes.requestId }).from(quotes).where(thisQuote),
+        db.select({ id: quotes.requestId }).from(quotes).where(isQuote(which)),
       ),
     )
     .for('no key update'),
 );
 
-const lockQuote = builtOnce(db =>
-  db.select().from(quotes).where(thisQuote).for('no key update'),
+const lockQuote = builtOnce((db, which: WhichQuote) =>
+  db.select().from(quotes).where(isQuote(which)).for('no key update'),
 );
 
 /** Locks the request before the quote; the other order deadlocks. Another provider's quote is not found. */
@@ -44,24 +47,22 @@ export async function lockDeal(
   quoteId: string,
   providerId: string | null = null,
 ): Promise<Deal> {
-  const request = found(
-    await lockItsRequest(db).execute({ quoteId, providerId }),
-  );
-  const quote = found(await lockQuote(db).execute({ quoteId, providerId }));
+  const request = found(await lockItsRequest(db, { quoteId, providerId }));
+  const quote = found(await lockQuote(db, { quoteId, providerId }));
   return { request, quote };
 }
 
-const selectQuotesOn = builtOnce(db =>
+const selectQuotesOn = builtOnce((db, { requestId }: { requestId: string }) =>
   db
     .select()
     .from(quotes)
-    .where(eq(quotes.requestId, sql.placeholder('requestId')))
+    .where(eq(quotes.requestId, requestId))
     .orderBy(quotes.seq),
 );
 
 /** The caller holds the request's lock, which every change to its quotes takes first. */
 export const quotesOn = (tx: Tx, requestId: string) =>
-  selectQuotesOn(tx.db).execute({ requestId });
+  selectQuotesOn(tx.db, { requestId });
 
 export function requireUnderWay(quote: QuoteRow) {
   if (!isUnderWay(quote.status)) throw new Refusal('wrong_state');

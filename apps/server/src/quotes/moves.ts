@@ -5,6 +5,7 @@ import {
   type QuoteMove,
 } from '@cotiza/domain';
 import { eq } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
 import { recordQuoteEvent } from '../events/record';
 import { found, Refusal } from '../refusal';
 import { countQuotes } from '../requests/requests';
@@ -12,6 +13,11 @@ import type { Tx } from '../services';
 import { quotes, type QuoteRow } from './tables';
 
 type Changes = Partial<Omit<QuoteRow, 'status' | 'charged' | 'refunded'>>;
+
+const updateQuote = builtOnce(
+  (db, { id, ...changes }: Changes & Pick<QuoteRow, 'id' | 'status'>) =>
+    db.update(quotes).set(changes).where(eq(quotes.id, id)).returning(),
+);
 
 export function requireMove(quote: QuoteRow, name: QuoteMove) {
   if (!allows(QUOTE_MOVES[name], quote.status))
@@ -34,11 +40,12 @@ export async function moveQuote(
     closedAt: tx.now,
   };
   const moved = found(
-    await tx.db
-      .update(quotes)
-      .set({ ...changes, ...closing, status: move.to })
-      .where(eq(quotes.id, quote.id))
-      .returning(),
+    await updateQuote(tx.db, {
+      ...changes,
+      ...closing,
+      status: move.to,
+      id: quote.id,
+    }),
   );
   if (RETRACTED_STATES.includes(move.to))
     await countQuotes(tx, quote.requestId, -1);

@@ -10,7 +10,7 @@ import { found } from '../refusal';
 import { reports } from '../reports/tables';
 import { requests } from '../requests/tables';
 import { visits } from '../visits/tables';
-import { thisQuote } from './deals';
+import { isQuote, type WhichQuote } from './deals';
 import { quotes, reviews } from './tables';
 
 const selectQuotes = (db: Database) =>
@@ -28,13 +28,15 @@ const selectQuotes = (db: Database) =>
     .leftJoin(visits, eq(visits.quoteId, quotes.id))
     .leftJoin(reviews, eq(reviews.quoteId, quotes.id));
 
-const selectQuote = builtOnce(db => selectQuotes(db).where(thisQuote));
+const selectQuote = builtOnce((db, which: WhichQuote) =>
+  selectQuotes(db).where(isQuote(which)),
+);
 
-const selectEvents = builtOnce(db =>
+const selectEvents = builtOnce((db, { ids }: { ids: string[] }) =>
   db
     .select()
     .from(events)
-    .where(isAmong(events.quoteId, 'ids'))
+    .where(isAmong(events.quoteId, ids))
     .orderBy(events.seq),
 );
 
@@ -44,8 +46,7 @@ async function withHistories(
   rows: Awaited<ReturnType<typeof selectQuotes>>,
 ) {
   const ids = rows.map(row => row.quote.id);
-  const allEvents =
-    ids.length > 0 ? await selectEvents(db).execute({ ids }) : [];
+  const allEvents = ids.length > 0 ? await selectEvents(db, { ids }) : [];
   // Every extra and report leaves an event, so most pages need neither query.
   const allExtras = allEvents.some(event => event.extraId)
     ? await db
@@ -94,6 +95,6 @@ export async function readQuoteRecord(
   quoteId: string,
   providerId: string | null = null,
 ) {
-  const rows = await selectQuote(db).execute({ quoteId, providerId });
+  const rows = await selectQuote(db, { quoteId, providerId });
   return found(await withHistories(db, rows));
 }

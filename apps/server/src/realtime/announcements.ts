@@ -20,7 +20,7 @@ export type Announcement =
   | { kind: 'sessionEnded'; tokenHash: string };
 
 export type Announcer = EventEmitter<{
-  announcement: [Announcement, from?: 'relayed'];
+  committed: [Announcement[], from?: 'relayed'];
   /** This server hears the others again, and may have missed some of what they announced. */
   gap: [];
 }>;

@@ -5,7 +5,7 @@ import type { Server } from 'socket.io';
 import type { Announcement, Announcer } from './announcements';
 
 export interface RelayEvents {
-  announcement(announcement: Announcement): void;
+  committed(announcements: Announcement[]): void;
 }
 
 /** The adapter takes one connection to listen on. It neither gives a dead one back nor says when it has a new one. */
@@ -32,11 +32,11 @@ export async function relayAnnouncements(
 ) {
   const lent = lendToAdapter(pool, () => announcer.emit('gap'));
   io.adapter(createAdapter(lent, { errorHandler }));
-  io.on('announcement', announcement =>
-    announcer.emit('announcement', announcement, 'relayed'),
+  io.on('committed', announcements =>
+    announcer.emit('committed', announcements, 'relayed'),
   );
-  announcer.on('announcement', (announcement, relayed) => {
-    if (!relayed) io.serverSideEmit('announcement', announcement);
+  announcer.on('committed', (announcements, relayed) => {
+    if (!relayed) io.serverSideEmit('committed', announcements);
   });
   await once(announcer, 'gap');
 }

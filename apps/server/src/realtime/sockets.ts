@@ -99,9 +99,9 @@ export function serveSockets(http: HttpServer, services: Services) {
     'connection',
     socket => void socket.join([socket.data.providerId, socket.data.tokenHash]),
   );
-  services.announcer.on('announcement', announcement =>
-    deliver(io, announcement),
-  );
+  services.announcer.on('committed', announcements => {
+    for (const announcement of announcements) deliver(io, announcement);
+  });
   // Phones reconnect by themselves, show their token again and refetch.
   services.announcer.on('gap', () => {
     for (const socket of io.of('/').sockets.values()) socket.conn.close();

@@ -52,12 +52,13 @@ async function loadOpenRequests(db: Database) {
  * Rows whose last writer had not committed at that moment, so a slow transaction is never passed
  * over. The upper bound leaves out numbers that a restored backup brought from another database.
  */
-const changedSince = sql`${requests.changedIn} >= pg_snapshot_xmin(${sql.placeholder('snapshot')})
+const changedSince = (snapshot: string | null) => sql`
+  ${requests.changedIn} >= pg_snapshot_xmin(${snapshot})
   and ${requests.changedIn} < pg_snapshot_xmax(pg_current_snapshot())
-  and not pg_visible_in_snapshot(${requests.changedIn}, ${sql.placeholder('snapshot')})`;
+  and not pg_visible_in_snapshot(${requests.changedIn}, ${snapshot})`;
 
 /** The present moment comes with the changes, even with none, so that readers wait for one trip. */
-const selectChanges = builtOnce(db =>
+const selectChanges = builtOnce((db, { since }: { since: string | null }) =>
   db
     .select({
       snapshot: sql<string>`pg_current_snapshot()::text`,
@@ -65,7 +66,7 @@ const selectChanges = builtOnce(db =>
       row: requests,
     })
     .from(sql`(select) as present`)
-    .leftJoin(requests, changedSince),
+    .leftJoin(requests, changedSince(since)),
 );
 
 /**
@@ -103,8 +104,8 @@ export class FeedIndex {
     const { db, seen } = this;
     // After a failure or a restart the database may be a standby or a backup, so all is read again.
     this.seen = null;
-    const changes = await selectChanges(db).execute({
-      snapshot: seen?.snapshot ?? null,
+    const changes = await selectChanges(db, {
+      since: seen?.snapshot ?? null,
     });
     const { snapshot, startedAt } = found(changes);
     if (seen?.startedAt !== startedAt) this.grid = await loadOpenRequests(db);

@@ -9,54 +9,63 @@ import {
   type RequestState,
 } from '@cotiza/domain';
 import { and, eq, lt, sql } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
 import type { Database } from '../db/database';
 import { recordRequestEvent } from '../events/record';
 import { eachDue } from '../jobs/eachDue';
 import { claimPhotos } from '../photos/photos';
 import { found, invalidField } from '../refusal';
 import type { Services, Tx } from '../services';
-import { requests } from './tables';
+import { requests, type RequestRow } from './tables';
 import { publicRequestView } from './views';
 
-const selectRequest = (db: Database, id: string) =>
+const selectRequest = (db: Database, { id }: { id: string }) =>
   db.select().from(requests).where(eq(requests.id, id));
+const readRow = builtOnce(selectRequest);
+const lockRow = builtOnce((db, which: { id: string }) =>
+  selectRequest(db, which).for('no key update'),
+);
+
+const insertRow = builtOnce((db, row: typeof requests.$inferInsert) =>
+  db.insert(requests).values(row).returning(),
+);
+
+const setStatus = builtOnce(
+  (db, { id, status }: Pick<RequestRow, 'id' | 'status'>) =>
+    db.update(requests).set({ status }).where(eq(requests.id, id)).returning(),
+);
 
 export const findRequest = async (db: Database, id: string) =>
-  found(await selectRequest(db, id));
+  found(await readRow(db, { id }));
 
 /** The first lock of any change to a request or to its quotes. */
 export const lockRequest = async (tx: Tx, id: string) =>
-  found(await selectRequest(tx.db, id).for('no key update'));
+  found(await lockRow(tx.db, { id }));
 
 export async function postRequest(tx: Tx, input: NewRequest) {
   if (input.deadline && hasPassed(input.deadline, tx.now))
     throw invalidField('deadline', 'in_the_past');
   const area = publicPoint(input.contact);
   const request = found(
-    await tx.db
-      .insert(requests)
-      .values({
-        ...input,
-        status: 'open',
-        items: input.items.map(item => ({ id: randomUUID(), ...item })),
-        photos: await claimPhotos(tx, input.photos, {
-          providerId: null,
-          usedIn: 'request',
-          field: 'photos',
-        }),
-        areaLat: area.lat,
-        areaLng: area.lng,
-        areaLabel: nearestPlace(area).name,
-        closesOn: lastOpenDay(input.deadline, tx.now),
-        createdAt: tx.now,
-      })
-      .returning(),
+    await insertRow(tx.db, {
+      ...input,
+      status: 'open',
+      items: input.items.map(item => ({ id: randomUUID(), ...item })),
+      photos: await claimPhotos(tx, input.photos, {
+        providerId: null,
+        usedIn: 'request',
+        field: 'photos',
+      }),
+      areaLat: area.lat,
+      areaLng: area.lng,
+      areaLabel: nearestPlace(area).name,
+      closesOn: lastOpenDay(input.deadline, tx.now),
+      createdAt: tx.now,
+    }),
   );
-  tx.announce({
-    kind: 'requestPosted',
-    request: publicRequestView(request, tx.now),
-  });
-  return publicRequestView(request, tx.now);
+  const view = publicRequestView(request, tx.now);
+  tx.announce({ kind: 'requestPosted', request: view });
+  return view;
 }
 
 export async function endRequest(
@@ -64,13 +73,7 @@ export async function endRequest(
   id: string,
   status: Exclude<RequestState, 'open'>,
 ) {
-  const request = found(
-    await tx.db
-      .update(requests)
-      .set({ status })
-      .where(eq(requests.id, id))
-      .returning(),
-  );
+  const request = found(await setStatus(tx.db, { id, status }));
   if (status === 'cancelled')
     await recordRequestEvent(tx, id, 'request_cancelled', 'customer');
   if (status === 'closed')

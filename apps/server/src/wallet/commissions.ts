@@ -1,5 +1,6 @@
 import { commissionOn, toDop, type Centavos } from '@cotiza/domain';
 import { eq } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
 import { quotes, type QuoteRow } from '../quotes/tables';
 import type { Tx } from '../services';
 import { termsOf } from '../settings/settings';
@@ -9,6 +10,13 @@ interface Cause<Reason> {
   reason: Reason;
   causeId: string;
 }
+
+const updateTally = builtOnce(
+  (
+    db,
+    { id, ...tally }: { id: string; charged?: Centavos; refunded?: Centavos },
+  ) => db.update(quotes).set(tally).where(eq(quotes.id, id)),
+);
 
 /** Brings what a job has been charged up to the commission on its total, at the quote's own rate. */
 export async function chargeCommission(
@@ -25,7 +33,7 @@ export async function chargeCommission(
     totalDop: toDop(jobTotal),
     chargedBeforeDop: toDop(quote.charged),
   };
-  await tx.db.update(quotes).set({ charged }).where(eq(quotes.id, quote.id));
+  await updateTally(tx.db, { id: quote.id, charged });
   await post(tx, {
     ...cause,
     providerId: quote.providerId,
@@ -45,10 +53,7 @@ export async function refundCommission(
   cause: Cause<'cancellation' | 'report' | 'void'>,
 ) {
   if (amount === 0) return;
-  await tx.db
-    .update(quotes)
-    .set({ refunded: quote.refunded + amount })
-    .where(eq(quotes.id, quote.id));
+  await updateTally(tx.db, { id: quote.id, refunded: quote.refunded + amount });
   await post(tx, {
     ...cause,
     providerId: quote.providerId,

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { shortfallOf, toDop, type Centavos } from '@cotiza/domain';
 import { eq, sql } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
 import { providers, type ProviderRow } from '../providers/tables';
 import { found, Refusal } from '../refusal';
 import type { Tx } from '../services';
@@ -9,43 +10,50 @@ import { ledger, type LedgerRow } from './tables';
 type Posting = Pick<LedgerRow, 'providerId' | 'reason' | 'causeId' | 'amount'> &
   Partial<Pick<LedgerRow, 'quoteId' | 'arithmetic' | 'paymentRef'>>;
 
-export function announceRow(tx: Tx, { providerId, id, status }: LedgerRow) {
+export function announceRow(
+  tx: Tx,
+  { providerId, id, status }: Pick<LedgerRow, 'providerId' | 'id' | 'status'>,
+) {
   tx.announce({ kind: 'walletChanged', providerId, transactionId: id, status });
 }
+
+const addToBalance = builtOnce(
+  (db, { providerId, amount }: Pick<Posting, 'providerId' | 'amount'>) =>
+    db
+      .update(providers)
+      .set({ balance: sql`${providers.balance} + ${amount}` })
+      .where(eq(providers.id, providerId))
+      .returning({ balanceAfter: providers.balance }),
+);
+
+const settleRow = builtOnce((db, row: typeof ledger.$inferInsert) => {
+  const { status, balanceAfter, settledAt } = row;
+  // A pending row takes a new place in the order, so that each row's balance follows from the one before.
+  const set = { status, balanceAfter, settledAt, seq: sql`excluded.seq` };
+  return db
+    .insert(ledger)
+    .values(row)
+    .onConflictDoUpdate({ target: ledger.id, set });
+});
 
 /**
  * The only function that moves money. `pendingId` names a pending top-up to settle in place of a new
  * row. A cause that was already posted fails on the table's unique constraint.
  */
 export async function post(tx: Tx, posting: Posting, pendingId?: string) {
+  const { providerId, amount } = posting;
   const { balanceAfter } = found(
-    await tx.db
-      .update(providers)
-      .set({ balance: sql`${providers.balance} + ${posting.amount}` })
-      .where(eq(providers.id, posting.providerId))
-      .returning({ balanceAfter: providers.balance }),
+    await addToBalance(tx.db, { providerId, amount }),
   );
-  const settled = {
+  const row = {
+    ...posting,
+    id: pendingId ?? randomUUID(),
     status: 'succeeded',
     balanceAfter,
+    createdAt: tx.now,
     settledAt: tx.now,
   } as const;
-  const row = found(
-    await tx.db
-      .insert(ledger)
-      .values({
-        ...posting,
-        ...settled,
-        id: pendingId ?? randomUUID(),
-        createdAt: tx.now,
-      })
-      // A new place in the order, so that each row's balance follows from the one before.
-      .onConflictDoUpdate({
-        target: ledger.id,
-        set: { ...settled, seq: sql`excluded.seq` },
-      })
-      .returning(),
-  );
+  await settleRow(tx.db, row);
   announceRow(tx, row);
 }
 
