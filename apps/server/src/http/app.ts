@@ -1,9 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, MINUTE_MS } from '@cotiza/domain';
 import compress from '@fastify/compress';
-import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
+import helmet from 'helmet';
 import { authRoutes } from '../auth/routes';
 import { eventRoutes } from '../events/routes';
 import { extraRoutes } from '../extras/routes';
@@ -51,6 +51,20 @@ const SUBJECTS = [
 /** Long enough for a photo over a poor signal. */
 const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
 const IDLE_SWEEP_MS = 100;
+/** Up to here a gzip stream costs more time than the gzip itself, and its buffers hold memory. */
+const GZIP_AT_ONCE_BYTES = 128 * 1024;
+
+// Helmet itself, since its Fastify plugin reads these options again for every call.
+const setSecurityHeaders = helmet({
+  contentSecurityPolicy: {
+    directives: {
+      imgSrc: ["'self'", 'data:', 'blob:'],
+      connectSrc: ["'self'", 'data:', 'blob:'],
+      frameSrc: ["'self'", 'https:'],
+      upgradeInsecureRequests: null,
+    },
+  },
+});
 
 export async function buildApp(services: Services) {
   const { config } = services;
@@ -73,21 +87,12 @@ export async function buildApp(services: Services) {
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id);
-    done();
-  });
-  await app.register(helmet, {
-    contentSecurityPolicy: {
-      directives: {
-        imgSrc: ["'self'", 'data:', 'blob:'],
-        connectSrc: ["'self'", 'data:', 'blob:'],
-        frameSrc: ["'self'", 'https:'],
-        upgradeInsecureRequests: null,
-      },
-    },
+    setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   await app.register(compress, {
     encodings: ['gzip'],
     globalDecompression: false,
+    syncThreshold: GZIP_AT_ONCE_BYTES,
   });
   await acceptBodies(app);
   await limitRates(app, services);

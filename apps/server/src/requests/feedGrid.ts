@@ -1,8 +1,6 @@
 import {
   COUNTRY_BOUNDS,
-  distanceKm,
   EARTH_RADIUS_KM,
-  LIMITS,
   matchesFilter,
   toRadians,
   type Day,
@@ -19,50 +17,27 @@ export interface FeedEntry extends Filterable {
   card: Uint8Array;
 }
 
+/** Oldest first. What the search reads of each entry is copied side by side, which is far quicker to scan. */
 interface Cell {
-  centre: GeoPoint;
-  /** Oldest first. */
   entries: FeedEntry[];
-  /** Each entry's `seq` and variety again, side by side in memory, which is far quicker to scan. */
   seqs: number[];
   varieties: number[];
+  lats: number[];
+  lngs: number[];
 }
 
 /** What a request is, wherever it is. There are a few dozen. */
 type Variety = Pick<Filterable, 'specialty' | 'fulfilment'>;
 
-const CELL_DEGREES = 0.05;
-const CELL_HEIGHT_KM = toRadians(CELL_DEGREES) * EARTH_RADIUS_KM;
-/** Cells narrow to the north. None within reach of the country is narrower than this. */
-const CELL_WIDTH_KM =
-  CELL_HEIGHT_KM * Math.cos(toRadians(COUNTRY_BOUNDS.north + 1));
-/** No point of a cell is farther than this from its centre. */
-const CELL_REACH_KM = CELL_HEIGHT_KM * Math.SQRT1_2;
+const CELL_DEGREES = 0.2;
+/** So that rounding never rules out a request on the very edge. */
+const SLACK_KM = 0.001;
+const DEGREE_KM = toRadians(1) * EARTH_RADIUS_KM;
+/** A degree of longitude against one of latitude. It is no smaller anywhere within reach of the country. */
+const NARROWING = Math.cos(toRadians(COUNTRY_BOUNDS.north + 1));
 
 const stepsTo = (degrees: number) => Math.floor(degrees / CELL_DEGREES);
 const keyOf = (row: number, column: number) => row * 10_000 + column;
-
-/** Steps from a cell to those around it, nearest first, each with the gap between the two. */
-function listNeighbours() {
-  const most = Math.ceil(LIMITS.maxRadiusKm / CELL_WIDTH_KM);
-  const steps = Array.from(
-    { length: 2 * most + 1 },
-    (_, index) => index - most,
-  );
-  const between = (step: number) => Math.max(Math.abs(step) - 1, 0);
-  return steps
-    .flatMap(up =>
-      steps.map(right => ({
-        step: keyOf(up, right),
-        gapKm: Math.hypot(
-          between(up) * CELL_HEIGHT_KM,
-          between(right) * CELL_WIDTH_KM,
-        ),
-      })),
-    )
-    .sort((a, b) => a.gapKm - b.gapKm);
-}
-const NEIGHBOURS = listNeighbours();
 
 /** How many of the ascending `seqs` come before `seq`. */
 function countBefore(seqs: number[], seq: number) {
@@ -86,16 +61,24 @@ export class FeedGrid {
     { seq, areaLat, areaLng }: Pick<FeedEntry, 'seq' | 'areaLat' | 'areaLng'>,
     entry: FeedEntry | null,
   ) {
-    const { entries, seqs, varieties } = this.cellAt(
-      stepsTo(areaLat),
-      stepsTo(areaLng),
-    );
-    const place = countBefore(seqs, seq);
-    const held = seqs[place] === seq ? 1 : 0;
-    const added = entry ? [entry] : [];
-    entries.splice(place, held, ...added);
-    seqs.splice(place, held, ...added.map(() => seq));
-    varieties.splice(place, held, ...added.map(one => this.varietyOf(one)));
+    const key = keyOf(stepsTo(areaLat), stepsTo(areaLng));
+    const cell = this.cells.get(key) ?? {
+      entries: [],
+      seqs: [],
+      varieties: [],
+      lats: [],
+      lngs: [],
+    };
+    this.cells.set(key, cell);
+    const place = countBefore(cell.seqs, seq);
+    const held = cell.seqs[place] === seq ? 1 : 0;
+    const put = <Value>(column: Value[], value: Value) =>
+      entry ? column.splice(place, held, value) : column.splice(place, held);
+    put(cell.entries, entry);
+    put(cell.seqs, seq);
+    put(cell.varieties, entry && this.varietyOf(entry));
+    put(cell.lats, areaLat);
+    put(cell.lngs, areaLng);
   }
 
   /** Up to `count` matches that are older than the cursor and still open today, newest first. */
@@ -109,26 +92,25 @@ export class FeedGrid {
     );
     if (!isWanted.includes(true)) return [];
 
-    const home = keyOf(stepsTo(lat), stepsTo(lng));
+    const reach = (radius + SLACK_KM) / DEGREE_KM;
     const found: FeedEntry[] = [];
     // Once `count` are found, nothing older than the oldest of them can get in.
     let floor = 0;
-    for (const { step, gapKm } of NEIGHBOURS) {
-      if (gapKm > radius) break;
-      const cell = this.cells.get(home + step);
-      if (!cell || (cell.seqs.at(-1) ?? 0) <= floor) continue;
-      if (distanceKm(query, cell.centre) > radius + CELL_REACH_KM) continue;
-      const { entries, seqs, varieties } = cell;
+    for (const cell of this.cellsAround(query, reach)) {
+      const { entries, seqs, varieties, lats, lngs } = cell;
       for (let at = countBefore(seqs, cursor) - 1; at >= 0; at--) {
         if (seqs[at]! < floor) break;
+        // On a flat map this is never more than the true distance.
+        const up = lats[at]! - lat;
+        const across = (lngs[at]! - lng) * NARROWING;
+        if (up * up + across * across > reach * reach) continue;
         if (!isWanted[varieties[at]!]) continue;
         const entry = entries[at]!;
         if (!matchesFilter(entry, query) || entry.closesOn < today) continue;
-        found.splice(
-          found.findLastIndex(({ seq }) => seq > entry.seq) + 1,
-          0,
-          entry,
-        );
+        let place = found.length;
+        for (; place > 0 && found[place - 1]!.seq < entry.seq; place--)
+          found[place] = found[place - 1]!;
+        found[place] = entry;
         if (found.length > count) found.pop();
         if (found.length === count) floor = found.at(-1)!.seq;
       }
@@ -136,18 +118,20 @@ export class FeedGrid {
     return found;
   }
 
-  private cellAt(row: number, column: number) {
-    const cell = this.cells.get(keyOf(row, column)) ?? {
-      centre: {
-        lat: (row + 0.5) * CELL_DEGREES,
-        lng: (column + 0.5) * CELL_DEGREES,
-      },
-      entries: [],
-      seqs: [],
-      varieties: [],
-    };
-    this.cells.set(keyOf(row, column), cell);
-    return cell;
+  /** The fullest first, since their newest requests rule out most of the others'. */
+  private cellsAround({ lat, lng }: GeoPoint, reach: number) {
+    const wide = reach / NARROWING;
+    const cells: Cell[] = [];
+    for (let row = stepsTo(lat - reach); row <= stepsTo(lat + reach); row++)
+      for (
+        let column = stepsTo(lng - wide);
+        column <= stepsTo(lng + wide);
+        column++
+      ) {
+        const cell = this.cells.get(keyOf(row, column));
+        if (cell) cells.push(cell);
+      }
+    return cells.sort((a, b) => b.seqs.length - a.seqs.length);
   }
 
   private varietyOf({ specialty, fulfilment }: Variety) {
