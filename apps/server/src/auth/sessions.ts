@@ -1,6 +1,7 @@
 import { randomBytes } from 'node:crypto';
 import { DAY_MS, HOUR_MS, later, POLICY } from '@cotiza/domain';
 import { and, eq, gt, lte, type SQL } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
 import { digest } from '../secrets';
 import { transact, type Services, type Tx } from '../services';
 import { sessions } from './tables';
@@ -20,21 +21,36 @@ export async function startSession(tx: Tx, providerId: string) {
   return token;
 }
 
+const selectSession = builtOnce(
+  (db, { tokenHash, usedAfter }: { tokenHash: string; usedAfter: Date }) =>
+    db
+      .select()
+      .from(sessions)
+      .where(
+        and(
+          eq(sessions.tokenHash, tokenHash),
+          gt(sessions.lastUsedAt, usedAfter),
+        ),
+      ),
+);
+
 export async function findSession(
   { db, clock }: Services,
   token: string,
 ): Promise<Session | null> {
   const now = clock.now();
   const tokenHash = digest(token);
-  const thisSession = eq(sessions.tokenHash, tokenHash);
-  const [session] = await db
-    .select()
-    .from(sessions)
-    .where(and(thisSession, gt(sessions.lastUsedAt, idleSince(now))));
+  const [session] = await selectSession(db, {
+    tokenHash,
+    usedAfter: idleSince(now),
+  });
   if (!session) return null;
   // Hourly is exact enough for 90 days, and spares most calls a write.
   if (session.lastUsedAt < later(now, -HOUR_MS))
-    await db.update(sessions).set({ lastUsedAt: now }).where(thisSession);
+    await db
+      .update(sessions)
+      .set({ lastUsedAt: now })
+      .where(eq(sessions.tokenHash, tokenHash));
   return { providerId: session.providerId, tokenHash };
 }
 

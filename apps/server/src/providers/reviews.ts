@@ -13,6 +13,7 @@ import { found } from '../refusal';
 import { digest } from '../secrets';
 import type { Tx } from '../services';
 import { lockProvider, updateProvider } from './providers';
+import type { ProviderRow } from './tables';
 
 export const reviewView = ({
   id,
@@ -32,22 +33,28 @@ export const reviewView = ({
   createdAt: createdAt.toISOString(),
 });
 
-async function badgesEarnedBy(db: Database, providerId: string) {
-  const earned: Review['badges'] = [];
-  for (const badge of CUSTOMER_BADGES) {
-    const given = and(
-      eq(reviews.providerId, providerId),
-      arrayContains(reviews.badges, [badge]),
-    );
+/** A badge that is held is not counted again, so a long history costs nothing. */
+async function badgesAfter(
+  db: Database,
+  { id, earnedBadges }: ProviderRow,
+  votes: Review['badges'],
+) {
+  const earned = new Set(earnedBadges);
+  for (const badge of votes.filter(vote => !earned.has(vote))) {
     const { voters } = found(
       await db
         .select({ voters: countDistinct(reviews.customerHash) })
         .from(reviews)
-        .where(given),
+        .where(
+          and(
+            eq(reviews.providerId, id),
+            arrayContains(reviews.badges, [badge]),
+          ),
+        ),
     );
-    if (voters >= POLICY.votesForBadge) earned.push(badge);
+    if (voters >= POLICY.votesForBadge) earned.add(badge);
   }
-  return earned;
+  return CUSTOMER_BADGES.filter(badge => earned.has(badge));
 }
 
 export async function addReview(
@@ -71,10 +78,7 @@ export async function addReview(
   await updateProvider(tx, provider.id, {
     starsTotal: provider.starsTotal + stars,
     ratingCount: provider.ratingCount + 1,
-    earnedBadges:
-      badges.length > 0
-        ? await badgesEarnedBy(tx.db, provider.id)
-        : provider.earnedBadges,
+    earnedBadges: await badgesAfter(tx.db, provider, badges),
   });
 }
 
