@@ -1,13 +1,7 @@
 import type { Page, PageQuery } from '@cotiza/domain';
-import { desc, lt, type AnyColumn } from 'drizzle-orm';
+import { and, desc, lt, type AnyColumn, type SQL } from 'drizzle-orm';
 
-/** The clauses of a newest-first page. It asks for one row more, to learn whether another follows. */
-export const newestFirst = (seq: AnyColumn, { cursor, limit }: PageQuery) => ({
-  after: cursor === undefined ? undefined : lt(seq, cursor),
-  order: desc(seq),
-  take: limit + 1,
-});
-
+/** `rows` holds one more than the page takes, if another page follows. */
 export function cutPage<Row>(
   rows: Row[],
   { limit }: PageQuery,
@@ -25,3 +19,29 @@ export const mapPage = <Row, Item>(
   page: Page<Row>,
   view: (row: Row) => Item,
 ): Page<Item> => ({ ...page, items: page.items.map(view) });
+
+interface Select<Row> {
+  where(which: SQL | undefined): {
+    orderBy(order: SQL): { limit(rows: number): PromiseLike<Row[]> };
+  };
+}
+
+interface Listing<Row> {
+  where?: SQL | undefined;
+  seq: AnyColumn;
+  seqOf: (row: Row) => number;
+}
+
+/** One page of a select, newest first. */
+export async function readPage<Row>(
+  select: Select<Row>,
+  { where, seq, seqOf }: Listing<NoInfer<Row>>,
+  query: PageQuery,
+) {
+  const after = query.cursor === undefined ? undefined : lt(seq, query.cursor);
+  const rows = await select
+    .where(and(where, after))
+    .orderBy(desc(seq))
+    .limit(query.limit + 1);
+  return cutPage(rows, query, seqOf);
+}

@@ -6,7 +6,7 @@ import {
   type PageQuery,
 } from '@cotiza/domain';
 import { and, eq, inArray, lte, not } from 'drizzle-orm';
-import { cutPage, mapPage, newestFirst } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { alertsOf, findProvider, updateProvider } from '../providers/providers';
 import { quotes } from '../quotes/tables';
 import { readFeed } from '../requests/feed';
@@ -35,27 +35,28 @@ export async function listNotices(
   providerId: string,
   query: PageQuery,
 ): Promise<NoticePage> {
-  const { after, order, take } = newestFirst(events.seq, query);
-  const rows = await services.db
-    .select({ event: events, quoteId: quotes.id, title: requests.title })
-    .from(events)
-    .innerJoin(quotes, eq(quotes.id, events.quoteId))
-    .innerJoin(requests, eq(requests.id, events.requestId))
-    .where(and(eq(events.notifyId, providerId), after))
-    .orderBy(order)
-    .limit(take);
-  const page = mapPage(
-    cutPage(rows, query, row => row.event.seq),
-    ({ event, quoteId, title }) => ({
-      id: String(event.seq),
-      type: event.type,
-      requestId: event.requestId,
-      quoteId,
-      requestTitle: maskContacts(title),
-      read: event.read,
-      createdAt: event.createdAt.toISOString(),
-    }),
+  const rows = await readPage(
+    services.db
+      .select({ event: events, quoteId: quotes.id, title: requests.title })
+      .from(events)
+      .innerJoin(quotes, eq(quotes.id, events.quoteId))
+      .innerJoin(requests, eq(requests.id, events.requestId)),
+    {
+      where: eq(events.notifyId, providerId),
+      seq: events.seq,
+      seqOf: row => row.event.seq,
+    },
+    query,
   );
+  const page = mapPage(rows, ({ event, quoteId, title }) => ({
+    id: String(event.seq),
+    type: event.type,
+    requestId: event.requestId,
+    quoteId,
+    requestTitle: maskContacts(title),
+    read: event.read,
+    createdAt: event.createdAt.toISOString(),
+  }));
   return {
     ...page,
     unreadCount: await services.db.$count(events, unreadBy(providerId)),

@@ -1,6 +1,6 @@
 import type { PageQuery } from '@cotiza/domain';
 import type { Database } from '../db/database';
-import { cutPage, mapPage, newestFirst } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import type { Tx } from '../services';
 import { auditLog } from './tables';
 
@@ -9,19 +9,14 @@ export async function recordAudit(tx: Tx, action: string, details: object) {
 }
 
 export async function readAudit(db: Database, query: PageQuery) {
-  const { after, order, take } = newestFirst(auditLog.seq, query);
-  const rows = await db
-    .select()
-    .from(auditLog)
-    .where(after)
-    .orderBy(order)
-    .limit(take);
-  return mapPage(
-    cutPage(rows, query, row => row.seq),
-    ({ action, details, createdAt }) => ({
-      action,
-      details,
-      createdAt: createdAt.toISOString(),
-    }),
+  const rows = await readPage(
+    db.select().from(auditLog),
+    { seq: auditLog.seq, seqOf: row => row.seq },
+    query,
   );
+  return mapPage(rows, ({ action, details, createdAt }) => ({
+    action,
+    details,
+    createdAt: createdAt.toISOString(),
+  }));
 }

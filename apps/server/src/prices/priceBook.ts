@@ -8,9 +8,9 @@ import {
   type PricedLine,
   type Vehicle,
 } from '@cotiza/domain';
-import { and, eq, sql } from 'drizzle-orm';
+import { eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { cutPage, mapPage, newestFirst } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { digest } from '../secrets';
 import type { Tx } from '../services';
 import { priceBook } from './tables';
@@ -62,15 +62,14 @@ export async function readPriceBook(
   providerId: string,
   query: PageQuery,
 ) {
-  const { after, order, take } = newestFirst(priceBook.seq, query);
-  const rows = await db
-    .select({ seq: priceBook.seq, price: priceBook.price })
-    .from(priceBook)
-    .where(and(eq(priceBook.providerId, providerId), after))
-    .orderBy(order)
-    .limit(take);
-  return mapPage(
-    cutPage(rows, query, row => row.seq),
-    row => row.price,
+  const rows = await readPage(
+    db.select({ seq: priceBook.seq, price: priceBook.price }).from(priceBook),
+    {
+      where: eq(priceBook.providerId, providerId),
+      seq: priceBook.seq,
+      seqOf: row => row.seq,
+    },
+    query,
   );
+  return mapPage(rows, row => row.price);
 }

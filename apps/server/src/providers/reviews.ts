@@ -7,7 +7,7 @@ import {
 } from '@cotiza/domain';
 import { and, arrayContains, countDistinct, eq } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { cutPage, mapPage, newestFirst } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { reviews, type QuoteRow, type ReviewRow } from '../quotes/tables';
 import { found } from '../refusal';
 import { digest } from '../secrets';
@@ -87,15 +87,14 @@ export async function listReviews(
   providerId: string,
   query: PageQuery,
 ) {
-  const { after, order, take } = newestFirst(reviews.seq, query);
-  const rows = await db
-    .select()
-    .from(reviews)
-    .where(and(eq(reviews.providerId, providerId), after))
-    .orderBy(order)
-    .limit(take);
-  return mapPage(
-    cutPage(rows, query, row => row.seq),
-    reviewView,
+  const rows = await readPage(
+    db.select().from(reviews),
+    {
+      where: eq(reviews.providerId, providerId),
+      seq: reviews.seq,
+      seqOf: row => row.seq,
+    },
+    query,
   );
+  return mapPage(rows, reviewView);
 }

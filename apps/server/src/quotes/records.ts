@@ -1,8 +1,8 @@
 import type { PageQuery } from '@cotiza/domain';
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { eq, inArray, type SQL } from 'drizzle-orm';
 import { builtOnce, isAmong } from '../db/builtOnce';
 import type { Database } from '../db/database';
-import { cutPage, newestFirst } from '../db/paging';
+import { readPage } from '../db/paging';
 import { events } from '../events/tables';
 import { extras } from '../extras/tables';
 import { providers } from '../providers/tables';
@@ -81,12 +81,11 @@ export async function readQuoteRecords(
   which: SQL | undefined,
   query: PageQuery,
 ) {
-  const { after, order, take } = newestFirst(quotes.seq, query);
-  const rows = await selectQuotes(db)
-    .where(and(which, after))
-    .orderBy(order)
-    .limit(take);
-  const { items, nextCursor } = cutPage(rows, query, row => row.quote.seq);
+  const { items, nextCursor } = await readPage(
+    selectQuotes(db),
+    { where: which, seq: quotes.seq, seqOf: row => row.quote.seq },
+    query,
+  );
   return { items: await withHistories(db, items), nextCursor };
 }
 

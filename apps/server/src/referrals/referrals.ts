@@ -7,7 +7,7 @@ import {
 } from '@cotiza/domain';
 import { and, eq, isNull } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { cutPage, mapPage, newestFirst } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { providers } from '../providers/tables';
 import { invalidField } from '../refusal';
 import type { Tx } from '../services';
@@ -56,24 +56,25 @@ export async function listReferrals(
   referrerId: string,
   query: PageQuery,
 ) {
-  const { after, order, take } = newestFirst(referrals.seq, query);
-  const rows = await db
-    .select({ referral: referrals, businessName: providers.businessName })
-    .from(referrals)
-    .innerJoin(providers, eq(providers.id, referrals.inviteeId))
-    .where(and(eq(referrals.referrerId, referrerId), after))
-    .orderBy(order)
-    .limit(take);
-  return mapPage(
-    cutPage(rows, query, row => row.referral.seq),
-    ({ referral, businessName }): Referral => ({
-      id: referral.id,
-      referrerId,
-      inviteeId: referral.inviteeId,
-      businessName: maskContacts(businessName),
-      status: referral.earnedByQuoteId ? 'qualified' : 'signed_up',
-      creditDop: toDop(referral.credit),
-      createdAt: referral.createdAt.toISOString(),
-    }),
+  const rows = await readPage(
+    db
+      .select({ referral: referrals, businessName: providers.businessName })
+      .from(referrals)
+      .innerJoin(providers, eq(providers.id, referrals.inviteeId)),
+    {
+      where: eq(referrals.referrerId, referrerId),
+      seq: referrals.seq,
+      seqOf: row => row.referral.seq,
+    },
+    query,
   );
+  return mapPage(rows, ({ referral, businessName }): Referral => ({
+    id: referral.id,
+    referrerId,
+    inviteeId: referral.inviteeId,
+    businessName: maskContacts(businessName),
+    status: referral.earnedByQuoteId ? 'qualified' : 'signed_up',
+    creditDop: toDop(referral.credit),
+    createdAt: referral.createdAt.toISOString(),
+  }));
 }

@@ -1,7 +1,7 @@
 import type { PageQuery } from '@cotiza/domain';
-import { and, eq, type SQL } from 'drizzle-orm';
+import { eq, type SQL } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { cutPage, mapPage, newestFirst } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { quotes } from '../quotes/tables';
 import { requests } from '../requests/tables';
 import { reports } from './tables';
@@ -12,17 +12,14 @@ export async function listReports(
   which: SQL | undefined,
   query: PageQuery,
 ) {
-  const { after, order, take } = newestFirst(reports.seq, query);
-  const rows = await db
-    .select({ report: reports, title: requests.title })
-    .from(reports)
-    .innerJoin(quotes, eq(quotes.id, reports.quoteId))
-    .innerJoin(requests, eq(requests.id, quotes.requestId))
-    .where(and(which, after))
-    .orderBy(order)
-    .limit(take);
-  return mapPage(
-    cutPage(rows, query, row => row.report.seq),
-    row => reportView(row.report, row.title),
+  const rows = await readPage(
+    db
+      .select({ report: reports, title: requests.title })
+      .from(reports)
+      .innerJoin(quotes, eq(quotes.id, reports.quoteId))
+      .innerJoin(requests, eq(requests.id, quotes.requestId)),
+    { where: which, seq: reports.seq, seqOf: row => row.report.seq },
+    query,
   );
+  return mapPage(rows, row => reportView(row.report, row.title));
 }

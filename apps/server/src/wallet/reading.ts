@@ -1,7 +1,7 @@
 import { toDop, type PageQuery, type WalletPage } from '@cotiza/domain';
 import { and, count, eq, sql } from 'drizzle-orm';
 import type { Database } from '../db/database';
-import { cutPage, mapPage, newestFirst } from '../db/paging';
+import { mapPage, readPage } from '../db/paging';
 import { findProvider } from '../providers/providers';
 import { quotes } from '../quotes/tables';
 import { found } from '../refusal';
@@ -26,19 +26,20 @@ export async function readWallet(
       .from(quotes)
       .where(and(eq(quotes.providerId, providerId), eq(quotes.status, 'sent'))),
   );
-  const { after, order, take } = newestFirst(ledger.seq, query);
-  const rows = await db
-    .select({ row: ledger, title: requests.title })
-    .from(ledger)
-    .leftJoin(quotes, eq(quotes.id, ledger.quoteId))
-    .leftJoin(requests, eq(requests.id, quotes.requestId))
-    .where(and(eq(ledger.providerId, providerId), after))
-    .orderBy(order)
-    .limit(take);
-  const page = mapPage(
-    cutPage(rows, query, ({ row }) => row.seq),
-    ({ row, title }) => transactionView(row, title),
+  const rows = await readPage(
+    db
+      .select({ row: ledger, title: requests.title })
+      .from(ledger)
+      .leftJoin(quotes, eq(quotes.id, ledger.quoteId))
+      .leftJoin(requests, eq(requests.id, quotes.requestId)),
+    {
+      where: eq(ledger.providerId, providerId),
+      seq: ledger.seq,
+      seqOf: ({ row }) => row.seq,
+    },
+    query,
   );
+  const page = mapPage(rows, ({ row, title }) => transactionView(row, title));
   return {
     balanceDop: toDop(balance),
     exposureDop: toDop(exposure),
