@@ -129,3 +129,21 @@ test('deleting the account shows the balance and live jobs first', async ({
   await expect(app.button('Ya tengo cuenta')).toBeVisible();
   expect((await shop.attempt('GET', '/profile')).status).toBe(401);
 });
+
+test('a deletion whose reply is lost still clears the phone', async ({
+  app,
+  job,
+  post,
+  shop,
+}) => {
+  await app.openAs(shop, `requests/${(await post()).id}/quote`);
+  await app.price('Cemento gris').fill('450');
+  await app.open('profile/delete');
+  await app.button('Borrar mi cuenta').click();
+  await job.loseReply('**/account/deletion');
+  await app.button('Borrar').click();
+  await expect(app.text('Tu cuenta se desactivó')).toBeVisible();
+  await app.tab('Cotizaciones').click();
+  await expect(app.button('Ya tengo cuenta')).toBeVisible();
+  await expect(app.text('Borradores')).toHaveCount(0);
+});

@@ -6,6 +6,7 @@ import { keys } from '../services/queryCache';
 import { usePhoneDispatch, usePhoneStore } from '../store';
 import { allDraftsDropped } from '../store/drafts';
 import { notesCleared } from '../store/notes';
+import { failedWith, isUnanswered } from '../utils/failures';
 import { useDropDraft } from './useDrafts';
 import { useNote } from './useNote';
 
@@ -56,6 +57,15 @@ export function useSignOut() {
   };
 }
 
+/** When no reply comes, a session that has ended shows that the deletion got through. */
+const deleteAccount = () =>
+  accountApi.deleteAccount().catch(async (error: unknown) => {
+    const probe =
+      isUnanswered(error) &&
+      (await accountApi.profile().catch((refusal: unknown) => refusal));
+    if (!failedWith(probe, 'unauthorized')) throw error;
+  });
+
 export function useAccountDeletion(onDeleted: () => void) {
   const clearPhone = useClearPhone();
   // Never from the phone's copy: the balance and jobs shown must be today's.
@@ -66,7 +76,7 @@ export function useAccountDeletion(onDeleted: () => void) {
     gcTime: 0,
   });
   const deleting = useMutation({
-    mutationFn: accountApi.deleteAccount,
+    mutationFn: deleteAccount,
     onSuccess: () => clearPhone().then(onDeleted),
   });
   return { summary, deleting };
