@@ -183,3 +183,30 @@ test('an edit and a withdrawal with no signal show a retry error and change noth
     validUntil: quote.validUntil,
   });
 });
+
+test("a draft is saved even when copies of the server's answers fill the storage", async ({
+  app,
+  post,
+  shop,
+}) => {
+  await startPricing({ app, shop, post });
+  await app.page.evaluate(() => {
+    const key = 'cotiza/cache/account/filler';
+    for (let size = 2 ** 22; size >= 1; size /= 2) {
+      try {
+        localStorage.setItem(
+          key,
+          (localStorage.getItem(key) ?? '') + 'x'.repeat(size),
+        );
+      } catch {
+        // Full for that size; the next is smaller.
+      }
+    }
+  });
+  await app.field('Nota para el cliente').fill('Entrega el lunes');
+  await app.waitUntilStored('Entrega el lunes');
+  await app.page.reload();
+  await expect(app.field('Nota para el cliente')).toHaveValue(
+    'Entrega el lunes',
+  );
+});

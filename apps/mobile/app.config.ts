@@ -1,4 +1,5 @@
 import type { ExpoConfig } from 'expo/config';
+import { withGradleProperties } from 'expo/config-plugins';
 
 const { GOOGLE_MAPS_API_KEY, WEB_BASE_PATH } = process.env as Record<
   string,
@@ -92,4 +93,12 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
-export default config;
+// AsyncStorage's own limit on Android is 6 MB, which a busy month of quotes would fill.
+export default withGradleProperties(config, gradle => {
+  const key = 'AsyncStorage_db_size_in_MB';
+  gradle.modResults = [
+    ...gradle.modResults.filter(line => !('key' in line) || line.key !== key),
+    { type: 'property', key, value: '50' },
+  ];
+  return gradle;
+});

@@ -123,12 +123,8 @@ export function buildWebApp() {
     'index.ts',
     'app.config.ts',
     'metro.config.js',
-    'babel.config.js',
-    'public',
   ].map(path => `apps/mobile/${path}`);
-  const inputs = ['package-lock.json', 'packages/domain/src', ...inApp].filter(
-    path => existsSync(join(root, path)),
-  );
+  const inputs = ['package-lock.json', 'packages/domain/src', ...inApp];
   whenChanged(inputs, join(webBuild, '.built-from'), () => {
     console.log('Building the app for the browser (about a minute)…');
     exportApp(['web'], 'dist/web', { env: { WEB_BASE_PATH: '/app' } });

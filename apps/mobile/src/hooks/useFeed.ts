@@ -39,7 +39,7 @@ export function useFeed(filter: FeedFilter, now: Date) {
   const feed = usePages({
     queryKey: keys.feed,
     fetchPage: (cursor, signal) => requestsApi.feed(filter, cursor, signal),
-    refetchInterval: isFocused && POLL_MS,
+    pollMs: isFocused && POLL_MS,
   });
 
   const signature = JSON.stringify(filter);

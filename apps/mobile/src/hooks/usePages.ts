@@ -9,12 +9,13 @@ interface Paging<Fetched> {
     signal: AbortSignal,
   ) => Promise<Fetched>;
   enabled?: boolean;
-  refetchInterval?: number | false;
+  pollMs?: number | false;
 }
 
 /** A list that the server gives a page at a time. `firstPage` also holds the fields beside its items. */
 export function usePages<Fetched extends Page<unknown>>({
   fetchPage,
+  pollMs = false,
   ...options
 }: Paging<Fetched>) {
   const query = useInfiniteQuery({
@@ -22,6 +23,9 @@ export function usePages<Fetched extends Page<unknown>>({
     queryFn: ({ pageParam, signal }) => fetchPage(pageParam, signal),
     initialPageParam: undefined as string | undefined,
     getNextPageParam: page => page.nextCursor,
+    // A poll fetches every page that was loaded, so a long list polls less often.
+    refetchInterval: ({ state }) =>
+      pollMs && pollMs * (state.data?.pages.length ?? 1),
   });
   const { data, error, refetch, hasNextPage, isFetching, fetchNextPage } =
     query;

@@ -3,7 +3,7 @@ import { useEffect, useState } from 'react';
 import { startTranslations } from '../i18n';
 import { watchConnectivity } from '../services/connectivity';
 import { keepPhotosNamedIn } from '../services/photoFile';
-import { dropOldCopies } from '../services/queryCache';
+import { dropAllCopies, dropOldCopies } from '../services/queryCache';
 import { tokenVault } from '../services/tokenVault';
 import { openStore } from '../store';
 import { FONTS } from '../theme/fonts';
@@ -32,7 +32,8 @@ export function useStartUp() {
     if (!started) return;
     const tidy = setTimeout(() => {
       keepPhotosNamedIn(started.store.getState().notes);
-      void dropOldCopies();
+      // Android cannot read back an entry of over 2 MB.
+      void dropOldCopies().catch(dropAllCopies);
     }, TIDY_AFTER_MS);
     return () => clearTimeout(tidy);
   }, [started]);

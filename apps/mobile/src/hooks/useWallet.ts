@@ -19,7 +19,7 @@ export function useWallet(pollMs = POLL_MS) {
     queryKey: keys.wallet,
     fetchPage: walletApi.page,
     enabled: useSession().isSignedIn,
-    refetchInterval: isFocused && pollMs,
+    pollMs: isFocused && pollMs,
   });
 }
 

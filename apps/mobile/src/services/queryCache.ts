@@ -110,5 +110,8 @@ export async function forgetAccountData() {
   await accountArea.clear();
 }
 
+export const dropAllCopies = () =>
+  Promise.all([publicArea.clear(), accountArea.clear()]);
+
 export const dropOldCopies = () =>
   Promise.all([publicPersister.persisterGc(), accountPersister.persisterGc()]);

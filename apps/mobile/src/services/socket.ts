@@ -5,20 +5,12 @@ import { SERVER_URL } from './serverUrl';
 
 export type AppSocket = Socket<SocketEvents, Record<string, never>>;
 
-const RETRY_REFUSED_MS = 10_000;
-
 /** WebSocket alone, so that servers behind a balancer need no sticky sessions. */
 export function openSocket(token: string) {
   const socket: AppSocket = io(SERVER_URL, {
     auth: { token },
     transports: ['websocket'],
     reconnectionDelayMax: 30_000,
-  });
-  let retry: ReturnType<typeof setTimeout> | undefined;
-  // Socket.IO gives up when the server itself says no, as it does while its database is down.
-  socket.on('connect_error', ({ message }) => {
-    if (!socket.active && message !== 'unauthorized')
-      retry = setTimeout(() => socket.connect(), RETRY_REFUSED_MS);
   });
   // When the app or the signal comes back, what is left of the backoff is not worth waiting for.
   const reconnectNow = (isBack: boolean) => {
@@ -31,7 +23,6 @@ export function openSocket(token: string) {
   ];
   function close() {
     unsubscribes.forEach(unsubscribe => unsubscribe());
-    clearTimeout(retry);
     socket.removeAllListeners().disconnect();
   }
   return { socket, close };

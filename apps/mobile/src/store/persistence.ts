@@ -1,4 +1,5 @@
 import { storageArea } from '../services/deviceStorage';
+import { dropAllCopies } from '../services/queryCache';
 
 type Slices = Record<string, Record<string, unknown> | object>;
 
@@ -50,5 +51,9 @@ export function createSaver(getState: () => Slices) {
     saved = state;
   }
 
-  return () => (queue = queue.then(writeChanges, writeChanges));
+  // The server's answers share the storage, and can be fetched again. What was typed cannot.
+  const write = () =>
+    writeChanges().catch(() => dropAllCopies().then(writeChanges));
+
+  return () => (queue = queue.then(write, write));
 }
