@@ -1,5 +1,5 @@
 import type { Badge, FeedFilter, ProfileChanges } from '@cotiza/domain';
-import { eq, sql } from 'drizzle-orm';
+import { eq } from 'drizzle-orm';
 import { builtOnce, isAmong } from '../db/builtOnce';
 import type { Database } from '../db/database';
 import { found, Refusal } from '../refusal';
