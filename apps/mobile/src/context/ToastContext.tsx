@@ -3,11 +3,12 @@ import {
   use,
   useCallback,
   useEffect,
+  useMemo,
   useState,
   type ReactNode,
 } from 'react';
 import { AccessibilityInfo } from 'react-native';
-import { ToastOverlay, type Toast } from '../components/overlays/ToastOverlay';
+import { ShownToast, type Toast } from '../components/overlays/ToastOverlay';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 8000;
@@ -32,10 +33,13 @@ export function ToastProvider({ children }: { children: ReactNode }) {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  const shown = useMemo(
+    () => toast && { ...toast, dismiss: () => setToast(null) },
+    [toast],
+  );
   return (
     <ToastContext value={show}>
-      {children}
-      {toast && <ToastOverlay toast={toast} onDismiss={() => setToast(null)} />}
+      <ShownToast value={shown}>{children}</ShownToast>
     </ToastContext>
   );
 }

@@ -7,11 +7,8 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { BillLineRow } from '../components/job/BillLineRow';
 import { BillTotals } from '../components/job/BillView';
 import { PickingRow } from '../components/job/PickingRow';
-import {
-  AwaitingView,
-  StaleBanner,
-  type Loadable,
-} from '../components/layout/LoadStates';
+import { AwaitingScreen } from '../components/layout/AwaitingScreen';
+import { StaleBanner, type Loadable } from '../components/layout/LoadStates';
 import { ScreenFrame } from '../components/layout/ScreenFrame';
 import { TopBar } from '../components/layout/TopBar';
 import { ActionButton } from '../components/ui/ActionButton';
@@ -149,9 +146,7 @@ export function QuoteItemsScreen({ route }: ScreenProps<'QuoteItems'>) {
       isPicking={picking && needsPicking(quote)}
     />
   ) : (
-    <ScreenFrame head={<TopBar title={t('job.quoted')} />}>
-      <AwaitingView source={source} />
-    </ScreenFrame>
+    <AwaitingScreen title={t('job.quoted')} source={source} />
   );
 }
 

@@ -47,6 +47,9 @@ export const column: ViewStyle = {
 };
 /** For a field that shows its own focus, in place of the browser's ring. */
 export const noFocusRing = { outlineStyle: 'solid', outlineWidth: 0 } as const;
+/** A field of several lines grows with its text on a phone. A browser must be asked. */
+export const growsWithText = { fieldSizing: 'content' } as TextStyle;
+
 export const cardShadow = '0 1px 3px rgba(0, 0, 0, 0.06)';
 export const floatingShadow = '0 4px 16px rgba(0, 0, 0, 0.25)';
 

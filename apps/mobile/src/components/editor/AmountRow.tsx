@@ -15,6 +15,8 @@ interface Props {
   onChange: (text: string) => void;
   /** In place of the label, at the left. */
   lead?: ReactNode;
+  /** Gives the lead a line of its own. */
+  isLeadLong?: boolean;
   trail?: ReactNode;
 }
 
@@ -26,6 +28,7 @@ export function AmountRow({
   typed,
   onChange,
   lead,
+  isLeadLong,
   trail,
 }: Props) {
   const { focus } = useEditor();
@@ -43,7 +46,7 @@ export function AmountRow({
   return (
     <Column gap="xs">
       <Row wrap style={sheet.row}>
-        <View style={sheet.lead}>
+        <View style={[sheet.lead, isLeadLong && sheet.wholeLine]}>
           {lead ?? <AppText variant="strong">{label}</AppText>}
         </View>
         <Row gap="none">
@@ -71,4 +74,5 @@ export function AmountRow({
 const sheet = StyleSheet.create({
   row: { justifyContent: 'flex-end' },
   lead: { flexGrow: 1, flexBasis: 120 },
+  wholeLine: { flexBasis: '100%' },
 });

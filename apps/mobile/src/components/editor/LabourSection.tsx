@@ -3,7 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { useDraft, useEditor } from '../../context/EditorContext';
 import { newId } from '../../services/ids';
-import { colors, radii, space, TOUCH_SIZE, typography } from '../../theme';
+import {
+  colors,
+  growsWithText,
+  radii,
+  space,
+  TOUCH_SIZE,
+  typography,
+} from '../../theme';
 import type { TypedTask } from '../../utils/drafts/draft';
 import { labourOf, readTask } from '../../utils/drafts/reading';
 import { ActionButton } from '../ui/ActionButton';
@@ -13,6 +20,9 @@ import { GlyphButton } from '../ui/GlyphButton';
 import { Panel } from '../ui/Panel';
 import { SectionHead } from '../ui/SectionHead';
 import { AmountRow } from './AmountRow';
+
+/** About two lines of the room beside the price on a small phone. */
+const CHARACTERS_BESIDE_PRICE = 24;
 
 /** One box is enough for a plain price; named tasks show the customer what it is made of. */
 export function LabourSection() {
@@ -45,13 +55,20 @@ export function LabourSection() {
             value={task.amount}
             typed={readTask(task)}
             onChange={amount => change(task.id, { amount })}
+            isLeadLong={task.name.length > CHARACTERS_BESIDE_PRICE}
             lead={
               <TextInput
                 aria-label={t('editor.taskName', { number: index + 1 })}
                 placeholder={t('editor.taskPlaceholder')}
                 placeholderTextColor={colors.inkFaint}
                 value={task.name}
-                onChangeText={name => change(task.id, { name })}
+                onChangeText={name =>
+                  change(task.id, { name: name.replace(/\n/g, ' ') })
+                }
+                // It wraps, but is one line of text: the return key ends it.
+                multiline
+                blurOnSubmit
+                returnKeyType="done"
                 maxLength={LIMITS.nameLength}
                 style={sheet.name}
               />
@@ -93,10 +110,11 @@ const sheet = StyleSheet.create({
   tasks: { paddingBottom: 0 },
   name: {
     ...typography.input,
+    ...growsWithText,
     width: '100%',
     minHeight: TOUCH_SIZE,
     paddingHorizontal: space.sm,
-    paddingVertical: 0,
+    paddingVertical: space.md,
     borderRadius: radii.row,
     color: colors.ink,
     backgroundColor: colors.page,

@@ -20,10 +20,13 @@ export function PinnedRequest() {
   const [isOpen, setOpen] = useState(false);
   if (!vehicle && photos.length === 0) return null;
   const uris = photos.map(photoAddress);
-  const facts = joinFacts(
-    vehicle?.engine && t('request.engine', { engine: vehicle.engine }),
-    photos.length > 0 && t('editor.photos', { count: photos.length }),
-  );
+  const photoCount = t('editor.photos', { count: photos.length });
+  const facts =
+    vehicle &&
+    joinFacts(
+      vehicle.engine && t('request.engine', { engine: vehicle.engine }),
+      photos.length > 0 && photoCount,
+    );
   return (
     <>
       <Touchable
@@ -46,14 +49,14 @@ export function PinnedRequest() {
               numberOfLines={2}
               maxFontSizeMultiplier={1.3}
             >
-              {vehicle ? writeVehicle(vehicle) : title}
+              {vehicle ? writeVehicle(vehicle) : photoCount}
             </AppText>
             <AppText
               variant="detail"
               numberOfLines={1}
               maxFontSizeMultiplier={1.3}
             >
-              {facts || title}
+              {facts || t('editor.seeRequest')}
             </AppText>
           </Column>
           {uris[0] ? (

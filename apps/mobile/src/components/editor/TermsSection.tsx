@@ -1,6 +1,7 @@
 import { formatCentavos, isWork, LIMITS } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { useDraft, useEditor } from '../../context/EditorContext';
+import type { Draft } from '../../utils/drafts/draft';
 import { centavosOf, readFee } from '../../utils/drafts/reading';
 import { toggled } from '../../utils/lists';
 import { AppText } from '../ui/AppText';
@@ -21,43 +22,34 @@ const VALIDITY_DAYS = Array.from(
   (_, index) => index + 1,
 );
 
+const termsOf = (draft: Draft) => ({
+  fulfilment: draft.fulfilment,
+  deliveryFee: draft.deliveryFee,
+  estDays: draft.estDays ?? 0,
+  warrantyDays: draft.warrantyDays ?? 0,
+  validityDays: draft.validityDays ?? 0,
+  note: draft.note,
+  isExtra: draft.extraFor !== null,
+  isEdit: draft.replaces !== null,
+});
+
 export function TermsSection() {
   const { t } = useTranslation();
   const { edit, request } = useEditor();
-  const draft = useDraft(
-    ({
-      fulfilment,
-      deliveryFee,
-      estDays,
-      warrantyDays,
-      validityDays,
-      note,
-      extraFor,
-      replaces,
-    }) => ({
-      fulfilment,
-      deliveryFee,
-      estDays,
-      warrantyDays,
-      validityDays,
-      note,
-      extraFor,
-      replaces,
-    }),
-  );
+  const terms = useDraft(termsOf);
   const workDays = (
     <DaysStepper
-      label={t(draft.extraFor ? 'editor.extraDays' : 'editor.estDays')}
+      label={t(terms.isExtra ? 'editor.extraDays' : 'editor.estDays')}
       steps={WORK_DAYS}
-      days={draft.estDays ?? 0}
+      days={terms.estDays}
       zeroLabel={t('editor.unstated')}
       onChange={days => edit({ estDays: days || null })}
     />
   );
-  if (draft.extraFor) return <Panel>{workDays}</Panel>;
+  if (terms.isExtra) return <Panel>{workDays}</Panel>;
 
-  const delivers = draft.fulfilment.includes('delivery');
-  const fee = readFee(draft.deliveryFee);
+  const delivers = terms.fulfilment.includes('delivery');
+  const fee = readFee(terms.deliveryFee);
   return (
     <>
       <SectionHead
@@ -75,12 +67,12 @@ export function TermsSection() {
         {request.fulfilment.length > 1 && (
           <Row wrap role="group" aria-label={t('editor.ways')}>
             {request.fulfilment.map(way => {
-              const ways = toggled(draft.fulfilment, way);
+              const ways = toggled(terms.fulfilment, way);
               return (
                 <ChoiceChip
                   key={way}
                   label={t(`fulfilment.${way}`)}
-                  chosen={draft.fulfilment.includes(way)}
+                  chosen={terms.fulfilment.includes(way)}
                   onPress={() => ways.length > 0 && edit({ fulfilment: ways })}
                 />
               );
@@ -91,7 +83,7 @@ export function TermsSection() {
           <AmountRow
             id="deliveryFee"
             label={t('editor.deliveryFee')}
-            value={draft.deliveryFee}
+            value={terms.deliveryFee}
             typed={fee}
             onChange={deliveryFee => edit({ deliveryFee })}
           />
@@ -102,7 +94,7 @@ export function TermsSection() {
             <DaysStepper
               label={t('editor.warranty')}
               steps={WARRANTY_DAYS}
-              days={draft.warrantyDays ?? 0}
+              days={terms.warrantyDays}
               zeroLabel={t('editor.noWarranty')}
               onChange={warrantyDays => edit({ warrantyDays })}
             />
@@ -110,18 +102,18 @@ export function TermsSection() {
         )}
         <DaysStepper
           label={t('editor.validity')}
-          steps={draft.replaces ? [0, ...VALIDITY_DAYS] : VALIDITY_DAYS}
-          days={draft.validityDays ?? 0}
+          steps={terms.isEdit ? [0, ...VALIDITY_DAYS] : VALIDITY_DAYS}
+          days={terms.validityDays}
           zeroLabel={t('editor.sameValidity')}
           onChange={days => edit({ validityDays: days || null })}
         />
         <TextField
           multiline
           label={t('editor.note')}
-          value={draft.note}
+          value={terms.note}
           onChangeText={note => edit({ note })}
           maxLength={LIMITS.noteLength}
-          hint={`${draft.note.length}/${LIMITS.noteLength} · ${t('editor.maskHint')}`}
+          hint={`${terms.note.length}/${LIMITS.noteLength} · ${t('editor.maskHint')}`}
         />
       </Panel>
     </>

@@ -8,6 +8,7 @@ import {
 } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '../../theme';
+import { ToastOverlay } from '../overlays/ToastOverlay';
 import { useBottomInset } from './useBottomInset';
 
 interface Props {
@@ -22,7 +23,8 @@ interface Props {
 
 export function ScreenFrame({ head, footer, plain, children }: Props) {
   const insets = useSafeAreaInsets();
-  const footerPadding = Math.max(useBottomInset(), space.md);
+  const bottomInset = useBottomInset();
+  const footerPadding = Math.max(bottomInset, space.md);
   return (
     // Edge to edge, Android does not shrink the window for the keyboard any more than iOS does.
     <KeyboardAvoidingView
@@ -36,6 +38,7 @@ export function ScreenFrame({ head, footer, plain, children }: Props) {
       </View>
       <View role="main" style={[sheet.body, column]}>
         {children}
+        <ToastOverlay bottomInset={footer ? 0 : bottomInset} />
       </View>
       {footer ? (
         <View style={[sheet.footer, { paddingBottom: footerPadding }]}>

@@ -4,6 +4,7 @@ import {
   KeyboardAvoidingView,
   Platform,
   StyleSheet,
+  useWindowDimensions,
 } from 'react-native';
 import Modal from 'react-native-modal';
 
@@ -48,6 +49,7 @@ export function Backdrop({
 }: Props) {
   const isSheet = place === 'bottom';
   const isShown = useTurn(visible);
+  const { width, height } = useWindowDimensions();
   // KeyboardAvoidingView does not notice a keyboard that was up before it.
   useEffect(() => {
     if (visible && Keyboard.isVisible()) Keyboard.dismiss();
@@ -59,6 +61,9 @@ export function Backdrop({
       onBackdropPress={onClose}
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
+      // By itself it hears of a new window size only on a phone.
+      deviceWidth={width}
+      deviceHeight={height}
       backdropOpacity={0.5}
       animationIn={isSheet ? 'slideInUp' : 'fadeIn'}
       animationOut={isSheet ? 'slideOutDown' : 'fadeOut'}

@@ -1,7 +1,8 @@
+import { useIsFocused } from '@react-navigation/native';
+import { createContext, use } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, column, floatingShadow, radii, space } from '../../theme';
+import { colors, floatingShadow, radii, space } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 import { Glyph, type GlyphName } from '../ui/Glyph';
@@ -17,24 +18,25 @@ export interface Toast {
   isMinor?: boolean;
 }
 
-export function ToastOverlay({
-  toast,
-  onDismiss,
-}: {
-  toast: Toast;
-  onDismiss: () => void;
-}) {
-  const { t } = useTranslation();
-  const insets = useSafeAreaInsets();
+export const ShownToast = createContext<
+  (Toast & { dismiss: () => void }) | null
+>(null);
 
-  function open() {
-    onDismiss();
+/** At the foot of the top screen's content, where it covers neither the bar above nor the buttons below. */
+export function ToastOverlay({ bottomInset }: { bottomInset: number }) {
+  const { t } = useTranslation();
+  const toast = use(ShownToast);
+  const isOnTop = useIsFocused();
+  if (!toast || !isOnTop) return null;
+
+  const open = () => {
+    toast.dismiss();
     toast.onPress?.();
-  }
+  };
 
   return (
-    <View style={[sheet.stage, { top: insets.top + space.xs }]}>
-      <Row role="status" gap="none" style={[sheet.toast, column]}>
+    <View style={[sheet.stage, { bottom: bottomInset + space.sm }]}>
+      <Row role="status" gap="none" style={sheet.toast}>
         <Touchable onPress={open} style={sheet.message}>
           <Glyph name={toast.icon ?? 'check-circle'} color="onColor" />
           <Column fill gap="none">
@@ -52,7 +54,7 @@ export function ToastOverlay({
           icon="close"
           color="onColor"
           label={t('common.close')}
-          onPress={onDismiss}
+          onPress={toast.dismiss}
         />
       </Row>
     </View>

@@ -1,6 +1,13 @@
 import { useState, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
-import { colors, noFocusRing, radii, space, typography } from '../../theme';
+import {
+  colors,
+  growsWithText,
+  noFocusRing,
+  radii,
+  space,
+  typography,
+} from '../../theme';
 import { AppText } from './AppText';
 import { Column } from './Flex';
 import { FieldError } from './FieldError';
@@ -83,7 +90,13 @@ const sheet = StyleSheet.create({
     backgroundColor: colors.card,
     ...noFocusRing,
   },
-  tall: { minHeight: 96, paddingVertical: space.lg, textAlignVertical: 'top' },
+  tall: {
+    ...growsWithText,
+    maxHeight: 220,
+    minHeight: 96,
+    paddingVertical: space.lg,
+    textAlignVertical: 'top',
+  },
   marked: {
     borderColor: colors.red,
     borderWidth: 2,
