@@ -64,8 +64,12 @@ test('a typed price outranks a remembered one, a fill can be undone, and a slipp
   await app.price('Cemento gris').fill('4750');
   await app.button('LLENAR').click();
   await expect(app.price('Arena lavada')).toHaveValue('1,800.00');
+  await app.button('Más opciones de Arena lavada').click();
+  await app.field('Cuánto tienes').fill('1');
+  await app.button('Listo').click();
   await app.button('DESHACER').click();
   await expect(app.price('Arena lavada')).toHaveValue('');
+  await expect(app.text('Tengo 1 de')).toBeVisible();
   await app.button('LLENAR').click();
 
   await app.button('Revisar y enviar').click();

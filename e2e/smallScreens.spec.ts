@@ -95,3 +95,18 @@ test('long names and millions fit 320 px in English, with every control 44 px or
   await app.button('Review and send').click();
   await expectToFit('confirm send', 'Your balance goes to');
 });
+
+test('a long task name wraps in its field', async ({ app, post }) => {
+  await app.open(`requests/${(await post({}, REPAIR)).id}/quote`);
+  const task = app.field('Tarea 1');
+  await task.fill('Desmontar e inspeccionar el tren delantero\ncompleto');
+  await expect(task).toHaveValue(
+    'Desmontar e inspeccionar el tren delantero completo',
+  );
+  expect(
+    await task.evaluate(box => [
+      box.scrollWidth - box.clientWidth,
+      box.scrollHeight - box.clientHeight,
+    ]),
+  ).toEqual([0, 0]);
+});

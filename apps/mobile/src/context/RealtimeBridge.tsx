@@ -1,6 +1,7 @@
 import { useNavigation } from '@react-navigation/native';
 import { t } from 'i18next';
 import { useEffect } from 'react';
+import type { StackRoutes } from '../navigation/routes';
 import { haptics } from '../services/haptics';
 import { localPushChannel } from '../services/pushChannel';
 import { keys, refresh } from '../services/queryCache';
@@ -22,7 +23,8 @@ function spacedFeedRefresh() {
         lastAt = Date.now();
         refresh(keys.feed, keys.notices);
       },
-      lastAt + FEED_REFRESH_GAP_MS - Date.now(),
+      // A browser wraps a very negative delay round to one of days.
+      Math.max(0, lastAt + FEED_REFRESH_GAP_MS - Date.now()),
     );
   }
   return { request, cancel: () => clearTimeout(timer) };
@@ -84,12 +86,18 @@ export function RealtimeBridge() {
             }),
         });
       } else {
+        const { quoteId, event } = message;
+        const top = navigation.getState()?.routes.at(-1);
+        const isOpen =
+          top?.name === 'QuoteRecord' &&
+          (top.params as StackRoutes['QuoteRecord']).quoteId === quoteId;
         showToast({
-          title: t(`event.${message.event}`),
-          text,
+          title: t(`event.${event}`),
           icon: 'bell-ring',
-          onPress: () =>
-            navigation.navigate('QuoteRecord', { quoteId: message.quoteId }),
+          ...(!isOpen && {
+            text,
+            onPress: () => navigation.navigate('QuoteRecord', { quoteId }),
+          }),
         });
       }
     });

@@ -1,6 +1,7 @@
 import {
   LIMITS,
   QUOTE_STATES,
+  QUOTE_TABS,
   RETRACTED_STATES,
   type Page,
   type ProviderQuote,
@@ -29,6 +30,32 @@ export function useQuoteList(search: QuoteSearch, wanted = true) {
     fetchPage: cursor => quotesApi.list(search, cursor),
     enabled,
   });
+}
+
+/** On a poor signal the list is refetched late or not at all, and a quote missing from it would look lost. */
+export async function listAsSent(quote: ProviderQuote) {
+  queryClient.setQueryData(keys.quote(quote.id), quote);
+  if (quote.status !== 'sent') return;
+  const queryKey = keys.quoteList({ status: QUOTE_TABS.sent });
+  await queryClient.cancelQueries({ queryKey, exact: true });
+  queryClient.setQueryData<InfiniteData<Page<ProviderQuote>>>(
+    queryKey,
+    (
+      { pages, pageParams } = {
+        pages: [{ items: [], nextCursor: null }],
+        pageParams: [undefined],
+      },
+    ) => ({
+      pageParams,
+      pages: pages.map((page, index) => ({
+        ...page,
+        items: [
+          ...(index === 0 ? [quote] : []),
+          ...page.items.filter(({ id }) => id !== quote.id),
+        ],
+      })),
+    }),
+  );
 }
 
 const findInLists = (quoteId: string | undefined) =>

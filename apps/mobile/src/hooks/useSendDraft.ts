@@ -4,14 +4,14 @@ import { useEffect, useEffectEvent } from 'react';
 import { useSession } from '../context/SessionContext';
 import { quotesApi } from '../services/api/quotesApi';
 import { newId } from '../services/ids';
-import { keys, queryClient, refresh } from '../services/queryCache';
+import { keys, refresh } from '../services/queryCache';
 import { usePhoneStore, type PhoneStore } from '../store';
 import { sendTracked } from '../store/drafts';
 import { hasLanded } from '../utils/drafts/checks';
 import type { Draft } from '../utils/drafts/draft';
 import { readDraft } from '../utils/drafts/reading';
 import { failedWith, isUnanswered } from '../utils/failures';
-import { ACTIVE_STATES } from './useQuotes';
+import { ACTIVE_STATES, listAsSent } from './useQuotes';
 
 async function deliver(draft: Draft, request: PostedRequest, key: string) {
   const { input } = readDraft(draft, request);
@@ -30,7 +30,7 @@ async function deliver(draft: Draft, request: PostedRequest, key: string) {
         version: draft.replaces.version,
       })
     : await quotesApi.send({ ...offer, requestId: request.id }, key);
-  queryClient.setQueryData(keys.quote(quote.id), quote);
+  await listAsSent(quote);
   return quote.id;
 }
 
@@ -67,7 +67,10 @@ async function sendOnce(
     );
     const live =
       isUnanswered(error) || isOutOfStep ? await lookUp(request.id) : undefined;
-    if (live && hasLanded(draft, request, live)) return live.id;
+    if (live && hasLanded(draft, request, live)) {
+      await listAsSent(live);
+      return live.id;
+    }
     if (!isUnanswered(error))
       store.dispatch(sendTracked({ id, sendKey: null }));
     // Aims the draft at what is there now, for the user to send again if they choose.
@@ -112,6 +115,7 @@ export function useSendDraft(
       !hasLanded(draft, request, live)
     )
       return;
+    await listAsSent(live);
     refreshAll();
     onSent(live.id, draft);
   });

@@ -26,7 +26,7 @@ import { ACTIVE_STATES, useQuoteList } from '../hooks/useQuotes';
 import { useNow } from '../hooks/useSettings';
 import type { ScreenProps } from '../navigation/routes';
 import { photoAddress } from '../services/photos';
-import { space } from '../theme';
+import { roomForText, space } from '../theme';
 import { writeQuantity } from '../utils/wording';
 
 function AreaSection({ request }: { request: PostedRequest }) {
@@ -119,6 +119,6 @@ export function RequestDetailScreen({
 const sheet = StyleSheet.create({
   content: { padding: space.lg },
   item: { marginBottom: 6 },
-  name: { flexGrow: 1, flexBasis: 140 },
+  name: roomForText(140),
   area: { marginTop: space.xs },
 });

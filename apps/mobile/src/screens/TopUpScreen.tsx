@@ -1,11 +1,12 @@
-import { formatDop } from '@cotiza/domain';
+import { formatDop, topUpFor } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { EmptyView } from '../components/layout/EmptyView';
 import { StaleBanner } from '../components/layout/LoadStates';
 import { ScreenFrame, ScrollBody } from '../components/layout/ScreenFrame';
 import { TopBar } from '../components/layout/TopBar';
 import { ActionButton } from '../components/ui/ActionButton';
-import { Callout } from '../components/ui/Callout';
+import { AppText } from '../components/ui/AppText';
+import { Row } from '../components/ui/Flex';
 import { PaymentPage } from '../components/wallet/PaymentPage';
 import { TopUpForm } from '../components/wallet/TopUpForm';
 import { useTopUp } from '../hooks/useWallet';
@@ -13,7 +14,8 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
   const { t } = useTranslation();
-  const askedDop = route.params?.amountDop;
+  const shortfallDop = route.params?.amountDop;
+  const askedDop = shortfallDop && topUpFor(shortfallDop);
   const { current, status, wallet, start, startOver } = useTopUp(askedDop);
   const balanceDop = wallet.firstPage?.balanceDop;
   const head = <TopBar title={t('topUp.title')} />;
@@ -22,7 +24,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
     return (
       <TopUpForm
         initialDop={current?.amountDop ?? start.variables ?? askedDop}
-        isForSend={askedDop !== undefined}
+        shortfallDop={shortfallDop}
         balanceDop={balanceDop}
         starting={start}
         onPay={start.mutate}
@@ -35,13 +37,21 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
     const waiting = (
       <>
         <StaleBanner source={wallet} />
-        <Callout icon="clock-outline" text={t('topUp.waiting', { amount })}>
+        <Row>
+          <AppText
+            variant="detail"
+            color="inkSoft"
+            fill
+            maxFontSizeMultiplier={1.4}
+          >
+            {t('topUp.waiting', { amount })}
+          </AppText>
           <ActionButton
             look="link"
             label={t('topUp.another')}
             onPress={startOver}
           />
-        </Callout>
+        </Row>
       </>
     );
     return (

@@ -1,4 +1,4 @@
-import type { TextStyle, ViewStyle } from 'react-native';
+import { PixelRatio, type TextStyle, type ViewStyle } from 'react-native';
 
 export const colors = {
   /** For large fills, icons and titles of 20 and up. Under or as small text, use `red`. */
@@ -45,6 +45,22 @@ export const column: ViewStyle = {
   maxWidth: 640,
   alignSelf: 'center',
 };
+const atTextSize = (width: number) => width * PixelRatio.getFontScale();
+
+/** Text in a row that wraps: with less than this width left to it, its neighbour goes to the next line. */
+export const roomForText = (width: number) => ({
+  flexGrow: 1,
+  flexShrink: 1,
+  flexBasis: atTextSize(width),
+});
+
+/** Two choices to a row, or one with large text. */
+export const halfRow = {
+  flexGrow: 1,
+  flexBasis: '45%',
+  minWidth: Math.min(atTextSize(110), 240),
+} as const;
+
 /** For a field that shows its own focus, in place of the browser's ring. */
 export const noFocusRing = { outlineStyle: 'solid', outlineWidth: 0 } as const;
 /** A field of several lines grows with its text on a phone. A browser must be asked. */

@@ -9,8 +9,15 @@ import { Column, Row } from '../ui/Flex';
 import { Glyph } from '../ui/Glyph';
 import { Divider, Panel } from '../ui/Panel';
 
+const COMPANY_FORM = /^(srl|eirl|sas?)$/i;
+
 function initialsOf(name: string) {
-  const words = name.split(/\s+/);
+  const words = name
+    .split(/\s+/)
+    .filter(
+      (word, index) =>
+        index === 0 || !COMPANY_FORM.test(word.replace(/\./g, '')),
+    );
   return [words[0], words.slice(1).pop()]
     .map(word => [...(word ?? '')][0] ?? '')
     .join('')

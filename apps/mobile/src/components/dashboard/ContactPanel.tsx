@@ -1,6 +1,7 @@
 import { formatPhone, type Contact, type Fulfilment } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { Linking } from 'react-native';
+import { roomForText } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
 import { Column, Row } from '../ui/Flex';
@@ -40,21 +41,23 @@ export function ContactPanel({
   const { name, phone, address } = contact;
   return (
     <Panel>
-      <Row>
-        <Column fill gap="none">
+      <Row wrap>
+        <Column gap="none" style={roomForText(150)}>
           <AppText variant="strong">{name}</AppText>
           <AppText selectable>{formatPhone(phone)}</AppText>
           <AppText variant="detail" color="inkFaint" selectable>
             {address}
           </AppText>
         </Column>
-        <CallButton contact={contact} />
-        <GlyphButton
-          outlined
-          icon="message-text-outline"
-          label={t('quote.message', { name })}
-          onPress={() => reach('sms', phone)}
-        />
+        <Row>
+          <CallButton contact={contact} />
+          <GlyphButton
+            outlined
+            icon="message-text-outline"
+            label={t('quote.message', { name })}
+            onPress={() => reach('sms', phone)}
+          />
+        </Row>
       </Row>
       {way && (
         <Row>

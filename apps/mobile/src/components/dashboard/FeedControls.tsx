@@ -1,7 +1,7 @@
 import type { FeedFilter } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { TOUCH_SIZE } from '../../theme';
+import { roomForText, TOUCH_SIZE } from '../../theme';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
@@ -44,8 +44,7 @@ export function FeedControls({ place, choices, onPlace, onFilters }: Props) {
 
 const sheet = StyleSheet.create({
   place: {
-    flexGrow: 1,
-    flexBasis: 140,
+    ...roomForText(140),
     minHeight: TOUCH_SIZE,
     flexDirection: 'row',
     alignItems: 'center',

@@ -27,7 +27,11 @@ export function PhotoStrip({ photos }: { photos: readonly RemotePhoto[] }) {
           style={sheet.thumbnail}
         >
           {uri ? (
-            <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+            <>
+              {/* What shows until the photo comes, and with no signal. */}
+              <Glyph name="camera-outline" color="inkFaint" />
+              <Image source={{ uri }} style={StyleSheet.absoluteFill} />
+            </>
           ) : retry ? (
             <Glyph name="reload" color="inkSoft" />
           ) : (

@@ -1,6 +1,7 @@
 import type { ProviderQuote } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { roomForText } from '../../theme';
 import { writeAge, writeDay } from '../../utils/dates';
 import { hasVisitToday } from '../../utils/jobs/standing';
 import { writeVehicle } from '../../utils/wording';
@@ -58,5 +59,5 @@ export function QuoteHeading({
 }
 
 const sheet = StyleSheet.create({
-  subject: { flexGrow: 1, flexBasis: 120 },
+  subject: roomForText(120),
 });

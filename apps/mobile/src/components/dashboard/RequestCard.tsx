@@ -42,7 +42,7 @@ export function RequestCard({ request, from, now, progress, onPress }: Props) {
               {writeAge(request.createdAt, now)}
             </AppText>
           </Row>
-          <AppText variant="headline" color="red" numberOfLines={onPress && 2}>
+          <AppText variant="headline" color="red" numberOfLines={onPress && 3}>
             {request.title}
           </AppText>
           <AppText variant="detail" color="inkFaint">

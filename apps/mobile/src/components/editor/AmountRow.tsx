@@ -2,6 +2,7 @@ import type { TypedNumber } from '@cotiza/domain';
 import { useCallback, useState, type ReactNode } from 'react';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useEditor } from '../../context/EditorContext';
+import { roomForText } from '../../theme';
 import { AmountBox } from '../ui/AmountBox';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
@@ -73,6 +74,6 @@ export function AmountRow({
 
 const sheet = StyleSheet.create({
   row: { justifyContent: 'flex-end' },
-  lead: { flexGrow: 1, flexBasis: 120 },
+  lead: roomForText(120),
   wholeLine: { flexBasis: '100%' },
 });

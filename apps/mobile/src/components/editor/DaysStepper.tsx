@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { roomForText } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
 import { GlyphButton } from '../ui/GlyphButton';
@@ -53,7 +54,7 @@ export function DaysStepper({
 
 const sheet = StyleSheet.create({
   row: { justifyContent: 'flex-end' },
-  label: { flexGrow: 1, flexBasis: 80 },
+  label: roomForText(80),
   stepper: { maxWidth: '100%' },
   days: { minWidth: 76 },
 });

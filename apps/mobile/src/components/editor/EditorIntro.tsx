@@ -13,6 +13,7 @@ import { Column } from '../ui/Flex';
 import { Panel } from '../ui/Panel';
 import { SegmentedControl } from '../ui/SegmentedControl';
 import { TextField } from '../ui/TextField';
+import { wrappingLine } from '../ui/wrappingLine';
 import { EarlierQuotePicker } from './EarlierQuotePicker';
 import { VisitSection } from './VisitSection';
 import { LabourSection } from './LabourSection';
@@ -67,7 +68,7 @@ function ExtraTitle() {
         label={t('editor.extraTitle')}
         hint={t('editor.extraHint')}
         value={title}
-        onChangeText={text => edit({ title: text })}
+        {...wrappingLine(text => edit({ title: text }))}
         maxLength={LIMITS.nameLength}
       />
     </Panel>

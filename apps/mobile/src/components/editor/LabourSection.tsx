@@ -19,6 +19,7 @@ import { Row } from '../ui/Flex';
 import { GlyphButton } from '../ui/GlyphButton';
 import { Panel } from '../ui/Panel';
 import { SectionHead } from '../ui/SectionHead';
+import { wrappingLine } from '../ui/wrappingLine';
 import { AmountRow } from './AmountRow';
 
 /** About two lines of the room beside the price on a small phone. */
@@ -62,13 +63,7 @@ export function LabourSection() {
                 placeholder={t('editor.taskPlaceholder')}
                 placeholderTextColor={colors.inkFaint}
                 value={task.name}
-                onChangeText={name =>
-                  change(task.id, { name: name.replace(/\n/g, ' ') })
-                }
-                // It wraps, but is one line of text: the return key ends it.
-                multiline
-                blurOnSubmit
-                returnKeyType="done"
+                {...wrappingLine(name => change(task.id, { name }))}
                 maxLength={LIMITS.nameLength}
                 style={sheet.name}
               />

@@ -8,7 +8,7 @@ import { memo, useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View, type TextInput } from 'react-native';
 import { useDraft, useEditor } from '../../context/EditorContext';
-import { colors, radii, space } from '../../theme';
+import { colors, radii, roomForText, space } from '../../theme';
 import { writeAge } from '../../utils/dates';
 import {
   BLANK_ROW,
@@ -175,6 +175,6 @@ const sheet = StyleSheet.create({
   },
   main: { justifyContent: 'flex-end', columnGap: space.xs, rowGap: space.xs },
   name: { columnGap: space.sm, paddingRight: space.md },
-  facts: { flexGrow: 1, flexBasis: 84 },
+  facts: roomForText(84),
   controls: { maxWidth: '100%' },
 });

@@ -22,7 +22,7 @@ interface Props {
   closedText: string | undefined;
   sending: { isPending: boolean; error: unknown };
   onSend: () => void;
-  onTopUp: (amountDop: number) => void;
+  onTopUp: (shortfallDop: number) => void;
   onJump: (itemId: string) => void;
   onMarkOut: (itemIds: string[]) => void;
   onClose: () => void;
@@ -97,7 +97,7 @@ export function SendSheet({
   const primary = shortfallDop
     ? {
         label: t('send.topUp', { amount: formatDop(topUpFor(shortfallDop)) }),
-        onPress: () => onTopUp(topUpFor(shortfallDop)),
+        onPress: () => onTopUp(shortfallDop),
       }
     : {
         label: t(isUnanswered(error) ? 'common.retry' : 'send.send'),

@@ -1,7 +1,7 @@
 import { formatCentavos, lineTotal } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { roomForText, space } from '../../theme';
 import { writeRate, type BillLine } from '../../utils/jobs/bill';
 import { writeQuantity } from '../../utils/wording';
 import { LineChips } from '../dashboard/LineChips';
@@ -38,5 +38,5 @@ export function BillLineRow({ entry }: { entry: BillLine }) {
 
 const sheet = StyleSheet.create({
   row: { justifyContent: 'flex-end', columnGap: space.sm },
-  name: { flexGrow: 1, flexShrink: 1, flexBasis: 140 },
+  name: roomForText(140),
 });

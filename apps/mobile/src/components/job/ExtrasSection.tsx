@@ -10,7 +10,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { space, TOUCH_SIZE } from '../../theme';
+import { roomForText, space, TOUCH_SIZE } from '../../theme';
 import { writeMoment } from '../../utils/dates';
 import { billOf } from '../../utils/jobs/bill';
 import { takesExtras, whyNoExtraYet } from '../../utils/jobs/standing';
@@ -59,7 +59,7 @@ function ExtraPanel({
       >
         <Column fill gap="xs">
           <Row wrap top gap="none" style={sheet.line}>
-            <AppText variant="strong" style={sheet.grows}>
+            <AppText variant="strong" style={sheet.title}>
               {extra.title}
             </AppText>
             <AppText variant="amount">{formatDop(extra.totalDop)}</AppText>
@@ -154,6 +154,7 @@ const sheet = StyleSheet.create({
     gap: space.xs,
   },
   line: { justifyContent: 'flex-end', columnGap: space.sm },
-  grows: { flexGrow: 1, flexBasis: 110 },
+  title: { flexGrow: 1 },
+  grows: roomForText(110),
   advice: { paddingHorizontal: space.md },
 });

@@ -69,7 +69,7 @@ export function MoneyGrid({ quote }: { quote: ProviderQuote }) {
           style={fitsTwo ? sheet.half : sheet.whole}
           accessible
         >
-          <AppText variant="detail" color="inkFaint">
+          <AppText variant="detail" color="inkFaint" style={sheet.label}>
             {label}
           </AppText>
           <AppText variant="amount" color="red">
@@ -83,6 +83,7 @@ export function MoneyGrid({ quote }: { quote: ProviderQuote }) {
 
 const sheet = StyleSheet.create({
   grid: { rowGap: space.sm, alignItems: 'flex-end' },
+  label: { paddingRight: space.md },
   half: { width: '50%' },
   whole: { width: '100%' },
 });

@@ -1,6 +1,7 @@
 import { REPORT_REASONS } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { halfRow } from '../../theme';
 import type { ReportForm } from '../../utils/jobs/forms';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import { FieldError } from '../ui/FieldError';
@@ -45,5 +46,5 @@ export function ReportSheet(props: Props) {
 }
 
 const sheet = StyleSheet.create({
-  reason: { flexGrow: 1, flexBasis: '45%' },
+  reason: halfRow,
 });

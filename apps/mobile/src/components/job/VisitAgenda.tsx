@@ -2,7 +2,7 @@ import { dayOf, type ProviderQuote, type VisitWindow } from '@cotiza/domain';
 import { Fragment, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import { colors, radii, space } from '../../theme';
+import { colors, radii, roomForText, space } from '../../theme';
 import { writeHour, writeRelativeDay } from '../../utils/dates';
 import { isOver } from '../../utils/jobs/standing';
 import { joinFacts, writeVehicle } from '../../utils/wording';
@@ -128,5 +128,5 @@ const sheet = StyleSheet.create({
     columnGap: space.md,
     padding: space.md,
   },
-  what: { flexGrow: 1, flexShrink: 1, flexBasis: 100 },
+  what: roomForText(120),
 });

@@ -1,5 +1,5 @@
 import { AwaitingView, type Loadable } from './LoadStates';
-import { ScreenFrame } from './ScreenFrame';
+import { ScreenFrame, ScrollBody } from './ScreenFrame';
 import { TopBar } from './TopBar';
 
 /** A whole screen, in place of one whose data has not come. */
@@ -12,7 +12,9 @@ export function AwaitingScreen({
 }) {
   return (
     <ScreenFrame head={<TopBar title={title} />}>
-      <AwaitingView source={source} />
+      <ScrollBody>
+        <AwaitingView source={source} />
+      </ScrollBody>
     </ScreenFrame>
   );
 }

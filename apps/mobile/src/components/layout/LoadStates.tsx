@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, space } from '../../theme';
@@ -42,7 +43,9 @@ export function AwaitingView({ source }: { source: Loadable }) {
         label: t('auth.signInTitle'),
         onPress: () => navigation.navigate('SignIn', {}),
       }
-    : { label: t('common.retry'), onPress: () => void source.refetch() };
+    : failedWith(source.error, 'not_found')
+      ? { label: t('common.back'), onPress: () => navigation.goBack() }
+      : { label: t('common.retry'), onPress: () => void source.refetch() };
   return (
     <EmptyView
       icon={
@@ -61,7 +64,14 @@ export function AwaitingView({ source }: { source: Loadable }) {
 /** Above data that is shown from the phone's copy because the last fetch failed. */
 export function StaleBanner({ source }: { source: Loadable }) {
   const { t } = useTranslation();
+  const [isRetrying, setRetrying] = useState(false);
   if (!source.error) return null;
+
+  function retry() {
+    setRetrying(true);
+    void source.refetch().finally(() => setRetrying(false));
+  }
+
   return (
     <Callout
       tone="warning"
@@ -75,7 +85,8 @@ export function StaleBanner({ source }: { source: Loadable }) {
       <ActionButton
         look="link"
         label={t('common.retry')}
-        onPress={() => void source.refetch()}
+        busy={isRetrying}
+        onPress={retry}
       />
     </Callout>
   );

@@ -28,7 +28,11 @@ function useTurn(isWanted: boolean) {
   const [hasTurn, setHasTurn] = useState(false);
   useEffect(() => {
     if (!isWanted || Platform.OS !== 'ios') return;
-    const wait = setTimeout(setHasTurn, lastOneGoneAt - Date.now(), true);
+    const wait = setTimeout(
+      setHasTurn,
+      Math.max(0, lastOneGoneAt - Date.now()),
+      true,
+    );
     return () => {
       clearTimeout(wait);
       setHasTurn(false);

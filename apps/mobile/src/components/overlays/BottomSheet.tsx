@@ -107,5 +107,10 @@ const sheet = StyleSheet.create({
     paddingVertical: space.sm,
     gap: space.md,
   },
-  footer: { paddingHorizontal: space.lg, paddingTop: space.sm },
+  footer: {
+    paddingHorizontal: space.lg,
+    paddingTop: space.md,
+    borderTopWidth: 1,
+    borderTopColor: colors.cardBorder,
+  },
 });

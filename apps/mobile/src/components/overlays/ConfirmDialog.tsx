@@ -32,7 +32,7 @@ export function ConfirmDialog({
   return (
     <Backdrop visible={visible} label={title} onClose={onClose} place="centre">
       <View style={sheet.dialog}>
-        <ScrollView contentContainerStyle={sheet.content}>
+        <ScrollView focusable contentContainerStyle={sheet.content}>
           <View style={sheet.icon}>
             <Glyph name={icon} size={36} color="brand" />
           </View>
@@ -42,12 +42,14 @@ export function ConfirmDialog({
           <AppText color="inkSoft" centered>
             {text}
           </AppText>
+        </ScrollView>
+        <View style={sheet.foot}>
           <FailureCallout error={error} />
           <ButtonPair
             secondary={{ label: t('common.cancel'), onPress: onClose }}
             primary={error ? { ...confirm, label: t('common.retry') } : confirm}
           />
-        </ScrollView>
+        </View>
       </View>
     </Backdrop>
   );
@@ -66,5 +68,6 @@ const sheet = StyleSheet.create({
     backgroundColor: colors.card,
   },
   content: { padding: space.lg, gap: space.md },
+  foot: { padding: space.lg, paddingTop: 0, gap: space.md },
   icon: { alignSelf: 'center' },
 });

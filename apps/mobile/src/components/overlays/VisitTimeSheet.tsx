@@ -10,7 +10,7 @@ import {
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet } from 'react-native';
-import { space } from '../../theme';
+import { halfRow, space } from '../../theme';
 import { writeHours, writeRelativeDay } from '../../utils/dates';
 import { AppText } from '../ui/AppText';
 import { ChoiceChip } from '../ui/ChoiceChip';
@@ -70,6 +70,7 @@ export function VisitTimeSheet({
         horizontal
         role="radiogroup"
         aria-label={t('visitTimes.day')}
+        style={sheet.edgeToEdge}
         contentContainerStyle={sheet.days}
       >
         {days.map(other => (
@@ -102,7 +103,7 @@ export function VisitTimeSheet({
                 onPress={() => onPick(window)}
               />
               {clash && (
-                <AppText variant="detail" color="orange">
+                <AppText variant="detail" color="orange" numberOfLines={3}>
                   {t('visitTimes.clash', { title: clash.title })}
                 </AppText>
               )}
@@ -115,7 +116,9 @@ export function VisitTimeSheet({
 }
 
 const sheet = StyleSheet.create({
-  days: { gap: space.sm, paddingBottom: space.xs },
+  // The day that is cut off at the edge shows that there are more.
+  edgeToEdge: { marginHorizontal: -space.lg },
+  days: { gap: space.sm, paddingHorizontal: space.lg, paddingBottom: space.xs },
   hours: { minHeight: 148, alignContent: 'flex-start' },
-  window: { flexGrow: 1, flexBasis: '45%' },
+  window: halfRow,
 });

@@ -1,6 +1,6 @@
 import { formatCentavos, type Centavos } from '@cotiza/domain';
 import { StyleSheet } from 'react-native';
-import { space, type ColorName } from '../../theme';
+import { roomForText, space, type ColorName } from '../../theme';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 
@@ -31,5 +31,5 @@ export function AmountLine({ label, amount, detail, color, isTotal }: Props) {
 
 const sheet = StyleSheet.create({
   line: { justifyContent: 'flex-end', columnGap: space.sm },
-  label: { flexGrow: 1, flexBasis: 100 },
+  label: roomForText(100),
 });

@@ -14,6 +14,12 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
+/** These start large, so they stop growing a little above body text at 200%. */
+const MOST_GROWTH: Partial<Record<TextVariant, number>> = {
+  total: 1.5,
+  headline: 1.7,
+};
+
 export function AppText({
   variant = 'body',
   color = 'ink',
@@ -28,6 +34,7 @@ export function AppText({
       accessibilityLiveRegion={
         props['aria-live'] === 'polite' ? 'polite' : undefined
       }
+      maxFontSizeMultiplier={MOST_GROWTH[variant]}
       {...props}
       style={[
         typography[variant],

@@ -32,7 +32,7 @@ export function ChoiceChip({
       style={[sheet.chip, chosen && sheet.chosen]}
     >
       {glyph && <Glyph name={glyph} size={16} color={color} />}
-      <AppText variant="label" color={color}>
+      <AppText variant="label" color={color} centered>
         {label}
       </AppText>
     </Touchable>

@@ -1,3 +1,4 @@
+import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
 import { colors, radii, space, TOUCH_SIZE, typography } from '../../theme';
 import { Row } from './Flex';
@@ -10,13 +11,14 @@ interface Props {
 }
 
 export function SearchBox({ label, value, onChange }: Props) {
+  const { t } = useTranslation();
   return (
     <Row style={sheet.box}>
       <Glyph name="magnify" size={20} color="inkFaint" />
       <TextInput
         role="searchbox"
         aria-label={label}
-        placeholder={label}
+        placeholder={t('editor.search')}
         placeholderTextColor={colors.inkFaint}
         value={value}
         onChangeText={onChange}
@@ -41,7 +43,9 @@ const sheet = StyleSheet.create({
     ...typography.input,
     flex: 1,
     width: 90,
-    minHeight: TOUCH_SIZE - 2,
+    minHeight: TOUCH_SIZE,
+    // Under the box's border, so that the field is as tall as the box.
+    marginVertical: -1,
     paddingVertical: 0,
     color: colors.ink,
   },

@@ -50,7 +50,8 @@ export function TextField({
         }}
         style={[
           sheet.input,
-          input.multiline && sheet.tall,
+          input.multiline && sheet.growing,
+          input.multiline && !input.blurOnSubmit && sheet.tall,
           (focused || Boolean(error)) && sheet.marked,
         ]}
       />
@@ -90,13 +91,13 @@ const sheet = StyleSheet.create({
     backgroundColor: colors.card,
     ...noFocusRing,
   },
-  tall: {
+  growing: {
     ...growsWithText,
     maxHeight: 220,
-    minHeight: 96,
     paddingVertical: space.lg,
     textAlignVertical: 'top',
   },
+  tall: { minHeight: 96 },
   marked: {
     borderColor: colors.red,
     borderWidth: 2,

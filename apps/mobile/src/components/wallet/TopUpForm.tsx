@@ -9,6 +9,7 @@ import {
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
+import { halfRow } from '../../theme';
 import { typedAmount } from '../../utils/drafts/draft';
 import { ScreenFrame, ScrollBody } from '../layout/ScreenFrame';
 import { TopBar } from '../layout/TopBar';
@@ -23,7 +24,8 @@ import { TypingHelp } from '../ui/TypingHelp';
 
 interface Props {
   initialDop: number | undefined;
-  isForSend: boolean;
+  /** What a waiting send lacks. One top-up may not cover it. */
+  shortfallDop: number | undefined;
   balanceDop: number | undefined;
   starting: { isPending: boolean; error: unknown };
   onPay: (amountDop: number) => void;
@@ -33,7 +35,7 @@ const USUAL_DOP = [500, 1000, 2000, 5000];
 
 export function TopUpForm({
   initialDop,
-  isForSend,
+  shortfallDop,
   balanceDop,
   starting,
   onPay,
@@ -69,7 +71,11 @@ export function TopUpForm({
       }
     >
       <ScrollBody>
-        {isForSend && <Callout text={t('topUp.forSend')} />}
+        {shortfallDop ? (
+          <Callout
+            text={t('topUp.forSend', { shortfall: formatDop(shortfallDop) })}
+          />
+        ) : null}
         <Row wrap role="radiogroup" aria-label={t('topUp.amount')}>
           {USUAL_DOP.map(dop => (
             <View key={dop} style={sheet.tile}>
@@ -116,5 +122,5 @@ export function TopUpForm({
 }
 
 const sheet = StyleSheet.create({
-  tile: { flexGrow: 1, flexBasis: '45%' },
+  tile: halfRow,
 });

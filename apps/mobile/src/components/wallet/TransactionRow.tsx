@@ -8,6 +8,7 @@ import {
 import { t } from 'i18next';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { roomForText } from '../../theme';
 import { writeHour } from '../../utils/dates';
 import { joinFacts } from '../../utils/wording';
 import { AppText } from '../ui/AppText';
@@ -58,8 +59,10 @@ export function TransactionRow({
       <Row gap="md" top>
         <Glyph name={TYPE_GLYPHS[type]} size={24} color="inkSoft" />
         <Column fill gap="none">
-          <Row apart wrap gap="xs">
-            <AppText variant="strong">{t(`transaction.${reason}`)}</AppText>
+          <Row wrap top gap="xs" style={sheet.head}>
+            <AppText variant="strong" style={sheet.reason}>
+              {t(`transaction.${reason}`)}
+            </AppText>
             <AppText
               variant="amount"
               color={
@@ -98,5 +101,7 @@ export function TransactionRow({
 }
 
 const sheet = StyleSheet.create({
+  head: { justifyContent: 'flex-end' },
+  reason: roomForText(70),
   struck: { textDecorationLine: 'line-through' },
 });

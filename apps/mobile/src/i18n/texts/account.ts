@@ -30,7 +30,7 @@ export const account = {
     'Se pierden los cambios que hiciste.',
     'The changes that you made are lost.',
   ],
-  reports: ['Problemas reportados', 'Reported problems'],
+  reports: ['Mis reportes', 'My reports'],
   noReports: ['No has reportado problemas', 'You have reported no problems'],
   noReportsText: [
     'Si algo sale mal, repórtalo desde la cotización aceptada.',
@@ -101,7 +101,7 @@ export const deletion = {
   title: ['Borrar mi cuenta', 'Delete my account'],
   text: [
     'Tu cuenta se desactiva enseguida. El {{day}} borramos tu nombre, teléfono, ubicación, notas y fotos. Los movimientos de dinero se guardan sin tus datos.',
-    'Your account is disabled at once. On {{day}} we erase your name, phone, location, notes and photos. Money movements are kept without your details.',
+    'Your account is disabled at once. On {{day}} we erase your name, phone, location, notes and photos. Transactions are kept without your details.',
   ],
   sent_one: [
     'Se retira {{count}} cotización enviada.',

@@ -35,7 +35,7 @@ export const tabs = {
 } as const satisfies Texts;
 
 export const time = {
-  justNow: ['ahora', 'just now'],
+  justNow: ['hace un momento', 'just now'],
   minutesAgo: ['hace {{count}} min', '{{count}} min ago'],
   hoursAgo: ['hace {{count}} h', '{{count}} h ago'],
   daysAgo_one: ['hace {{count}} día', '{{count}} day ago'],

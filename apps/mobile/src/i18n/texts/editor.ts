@@ -39,7 +39,7 @@ export const editor = {
   reviewShort: ['Revisar', 'Review'],
   misread: [
     'Hay un precio que no entendemos. Corrígelo para seguir.',
-    'One price is not understood. Correct it to go on.',
+    'We cannot read one price. Correct it to go on.',
   ],
   notSaved: [
     'No pudimos guardar el borrador. Libera espacio en el teléfono o envíalo ya.',

@@ -34,7 +34,7 @@ export const wallet = {
     'You owe {{amount}} in commission. Top up to send quotes again.',
   ],
   topUp: ['Recargar', 'Top up'],
-  empty: ['Todavía no hay movimientos', 'No movements yet'],
+  empty: ['Todavía no hay movimientos', 'No transactions yet'],
   emptyText: [
     'Aquí verás cada recarga, comisión y reembolso.',
     'Every top-up, commission and refund will show here.',
@@ -70,8 +70,8 @@ export const wallet = {
 export const topUp = {
   title: ['Recargar saldo', 'Top up'],
   forSend: [
-    'Con este monto puedes enviar. Tu borrador te espera.',
-    'This amount lets you send. Your draft is waiting.',
+    'Te faltan {{shortfall}} para enviar. Tu borrador te espera.',
+    'You are {{shortfall}} short of sending. Your draft is waiting.',
   ],
   amount: ['Monto', 'Amount'],
   range: ['De {{min}} a {{max}}.', 'From {{min}} to {{max}}.'],
@@ -81,7 +81,7 @@ export const topUp = {
     'Recarga de {{amount}} pendiente. Se acredita cuando el banco la confirme.',
     'Top-up of {{amount}} pending. It is credited once the bank confirms it.',
   ],
-  another: ['Otro monto', 'Another amount'],
+  another: ['Otro monto', 'Other amount'],
   succeeded: ['Recarga recibida', 'Top-up received'],
   succeededText: [
     'Acreditamos {{amount}}. Tu saldo es {{balance}}.',
