@@ -43,7 +43,7 @@ function MemoryHint({ item, row }: { item: ListItem; row: RowAnswer }) {
   if (!pricedAt) return null;
   const age = writeAge(pricedAt, now);
   return (
-    <Row gap="xs">
+    <Row gap="xs" style={sheet.fits}>
       <Glyph name="history" size={14} color="inkFaint" />
       <AppText variant="detail" color="inkFaint">
         {remembered
@@ -123,7 +123,7 @@ export const PriceRow = memo(function PriceRow({ item, onDetails }: Props) {
           </AppText>
           {fitsBeside && totalText}
         </Column>
-        <Row gap="none" style={sheet.controls}>
+        <Row gap="none" style={sheet.fits}>
           {row.out ? (
             <Chip tone="red" label={t('line.notInStock')} />
           ) : (
@@ -176,5 +176,5 @@ const sheet = StyleSheet.create({
   main: { justifyContent: 'flex-end', columnGap: space.xs, rowGap: space.xs },
   name: { columnGap: space.sm, paddingRight: space.md },
   facts: roomForText(84),
-  controls: { maxWidth: '100%' },
+  fits: { maxWidth: '100%' },
 });
