@@ -1,4 +1,7 @@
-import { customerQuoteSchema, providerQuoteSchema } from '@cotiza/domain';
+import {
+  customerQuoteSchema,
+  providerQuoteSchema,
+} from '@cotiza/domain/schemas';
 import { expect, test } from 'vitest';
 import { linesFor, PIANTINI, REPAIR } from './support/client';
 import { shareServer } from './support/scenes';

@@ -12,13 +12,8 @@ export * from './phones';
 export * from './places/places';
 export * from './priceMemory';
 export * from './problems';
-export * from './schemas/account';
-export * from './schemas/fields';
-export * from './schemas/offer';
-export * from './schemas/quote';
-export * from './schemas/report';
-export * from './schemas/request';
-export * from './schemas/wallet';
+// The schemas themselves are in `@cotiza/domain/schemas`, so that the app starts without building them.
+export type * from './schemas';
 export * from './socketEvents';
 export * from './text';
 export * from './totals';

@@ -1,5 +1,6 @@
 import { expect, test } from 'vitest';
-import { applyChanges, offerSchema, resolveOffer } from '../src';
+import { applyChanges, resolveOffer } from '../src';
+import { offerSchema } from '../src/schemas';
 
 const NOW = '2027-03-10T12:00:00.000Z';
 const item = (id, quantity = 1) => ({ id, name: id, quantity, unit: 'ud' });

@@ -1,7 +1,6 @@
 import fc from 'fast-check';
 import { expect, test } from 'vitest';
 import {
-  dopField,
   formatCentavos,
   formatDop,
   formatQuantity,
@@ -9,6 +8,7 @@ import {
   parseQuantity,
   toCentavos,
 } from '../src';
+import { dopField } from '../src/schemas';
 import { centavos, forAll, thousandths } from './property';
 
 test.each([

@@ -1,11 +1,10 @@
 import {
-  findingsSchema,
   LIMITS,
-  newReportSchema,
   type Findings,
   type NewReport,
   type ProviderQuote,
 } from '@cotiza/domain';
+import { findingsSchema, newReportSchema } from '@cotiza/domain/schemas';
 import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import type { ZodError } from 'zod';

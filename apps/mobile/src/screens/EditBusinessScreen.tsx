@@ -1,4 +1,5 @@
-import { businessSchema, type Business } from '@cotiza/domain';
+import type { Business } from '@cotiza/domain';
+import { businessSchema } from '@cotiza/domain/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';

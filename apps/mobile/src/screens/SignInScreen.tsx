@@ -1,11 +1,10 @@
 import {
-  businessSchema,
-  codeRequestSchema,
   POLICY,
   SANTO_DOMINGO,
   type Business,
   type NewBusiness,
 } from '@cotiza/domain';
+import { businessSchema, codeRequestSchema } from '@cotiza/domain/schemas';
 import { zodResolver } from '@hookform/resolvers/zod';
 import { useEffect, useState } from 'react';
 import { Controller, useForm } from 'react-hook-form';

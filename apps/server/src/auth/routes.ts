@@ -4,7 +4,7 @@ import {
   okSchema,
   signedInSchema,
   verificationSchema,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { redeemCode, sendCode } from './codes';
 import { endSession } from './sessions';

@@ -5,7 +5,7 @@ import {
   okSchema,
   pageOf,
   pageQuery,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { readCustomerEvents } from './customerFeed';
 import { listNotices, markNoticesRead } from './notices';

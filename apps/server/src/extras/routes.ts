@@ -1,4 +1,4 @@
-import { extraWorkSchema, newExtraSchema } from '@cotiza/domain';
+import { extraWorkSchema, newExtraSchema } from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { decideExtra, proposeExtra, withdrawExtra } from './extras';
 import { extraView } from './views';

@@ -1,4 +1,4 @@
-import { dopField, idField, TRANSACTION_STATES } from '@cotiza/domain';
+import { dopField, idField, TRANSACTION_STATES } from '@cotiza/domain/schemas';
 import * as z from 'zod';
 
 /** What a gateway says of a payment, in a callback or when asked. */

@@ -1,4 +1,4 @@
-import { idParams, refusalSchema } from '@cotiza/domain';
+import { idParams, refusalSchema } from '@cotiza/domain/schemas';
 import type { FastifyInstance, FastifyReply, FastifyRequest } from 'fastify';
 import * as z from 'zod';
 import { recordAudit } from '../ops/audit';

@@ -1,4 +1,4 @@
-import { okSchema } from '@cotiza/domain';
+import { okSchema } from '@cotiza/domain/schemas';
 import { sql } from 'drizzle-orm';
 import type { Api } from './api';
 

@@ -1,4 +1,5 @@
-import { idField, parsePhone, type PageQuery } from '@cotiza/domain';
+import { parsePhone, type PageQuery } from '@cotiza/domain';
+import { idField } from '@cotiza/domain/schemas';
 import {
   and,
   eq,

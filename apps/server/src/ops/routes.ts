@@ -1,4 +1,4 @@
-import { pageOf, pageQuery, providerSchema } from '@cotiza/domain';
+import { pageOf, pageQuery, providerSchema } from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { readTogether } from '../services';
 import { readAudit } from './audit';

@@ -1,12 +1,12 @@
+import { LIMITS } from '@cotiza/domain';
 import {
   deletionSchema,
   idField,
   instantField,
   providerSchema,
   textField,
-  LIMITS,
   pageQuery,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import * as z from 'zod';
 
 export const reconciliationSchema = z.object({

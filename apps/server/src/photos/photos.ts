@@ -1,4 +1,5 @@
-import { DAY_MS, idField, later } from '@cotiza/domain';
+import { DAY_MS, later } from '@cotiza/domain';
+import { idField } from '@cotiza/domain/schemas';
 import { and, eq, isNull, lt, or } from 'drizzle-orm';
 import sharp from 'sharp';
 import type { Database } from '../db/database';

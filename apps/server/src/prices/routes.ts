@@ -2,7 +2,7 @@ import {
   pageOf,
   priceBookQuerySchema,
   rememberedPriceSchema,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { readPriceBook } from './priceBook';
 

@@ -1,5 +1,5 @@
+import { BADGES } from '@cotiza/domain';
 import {
-  BADGES,
   deletionSchema,
   idParams,
   pageOf,
@@ -7,7 +7,7 @@ import {
   profileChangesSchema,
   providerSchema,
   reviewSchema,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import * as z from 'zod';
 import type { Api } from '../http/api';
 import { requestDeletion, summariseDeletion } from './deletion';

@@ -8,7 +8,7 @@ import {
   providerQuoteSchema,
   quoteEditSchema,
   quoteListQuerySchema,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { readTogether, type Tx } from '../services';
 import { acceptQuote } from './acceptance';

@@ -1,10 +1,10 @@
+import { POLICY } from '@cotiza/domain';
 import {
   invitationSchema,
   pageOf,
   pageQuery,
-  POLICY,
   referralSchema,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { findProvider } from '../providers/providers';
 import { listReferrals } from './referrals';

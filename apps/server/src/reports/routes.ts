@@ -8,7 +8,7 @@ import {
   REPORT_STATES,
   reportSchema,
   resolutionSchema,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import { eq, inArray } from 'drizzle-orm';
 import * as z from 'zod';
 import type { Api } from '../http/api';

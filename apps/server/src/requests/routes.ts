@@ -3,7 +3,7 @@ import {
   newRequestSchema,
   pageOf,
   postedRequestSchema,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { cancelRequest } from '../quotes/undo';
 import { feedJson, readFeed } from './feed';

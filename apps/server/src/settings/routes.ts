@@ -1,10 +1,8 @@
+import { POLICY, REQUEST_KINDS, SPECIALTIES_BY_CATEGORY } from '@cotiza/domain';
 import {
   commissionTermsSchema,
-  POLICY,
-  REQUEST_KINDS,
   serviceSettingsSchema,
-  SPECIALTIES_BY_CATEGORY,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { changeTerms, currentTerms } from './settings';
 

@@ -2,7 +2,7 @@ import {
   findingsSchema,
   providerQuoteSchema,
   visitWindowSchema,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import type { Api } from '../http/api';
 import { actOnQuote } from '../quotes/routes';
 import { finishVisit, recordNoShow, scheduleVisit } from './visits';

@@ -1,10 +1,6 @@
 import { randomUUID } from 'node:crypto';
-import {
-  dopField,
-  formatCentavos,
-  textField,
-  toCentavos,
-} from '@cotiza/domain';
+import { formatCentavos, toCentavos } from '@cotiza/domain';
+import { dopField, textField } from '@cotiza/domain/schemas';
 import * as z from 'zod';
 import { lockProvider } from '../providers/providers';
 import { Refusal } from '../refusal';

@@ -4,7 +4,7 @@ import {
   pageQuery,
   startedTopUpSchema,
   walletSchema,
-} from '@cotiza/domain';
+} from '@cotiza/domain/schemas';
 import { paymentReportSchema } from '../gateways/payments';
 import { isFreshlySigned } from '../gateways/signatures';
 import type { Api } from '../http/api';

@@ -1,11 +1,11 @@
 import {
   formatDop,
   LIMITS,
-  newTopUpSchema,
   parseAmount,
   toCentavos,
   toDop,
 } from '@cotiza/domain';
+import { newTopUpSchema } from '@cotiza/domain/schemas';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';

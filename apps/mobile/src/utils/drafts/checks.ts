@@ -1,7 +1,6 @@
 import {
   holdsContact,
   looksSlipped,
-  offerSchema,
   pairLines,
   POLICY,
   resolveOffer,
@@ -12,6 +11,7 @@ import {
   type ProviderQuote,
   type RememberedPrice,
 } from '@cotiza/domain';
+import { offerSchema } from '@cotiza/domain/schemas';
 import type { Draft } from './draft';
 import { readDraft } from './reading';
 

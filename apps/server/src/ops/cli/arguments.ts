@@ -1,10 +1,10 @@
 import {
   formatAmount,
-  idField,
   parseAmount,
   toDop,
   type TypingProblem,
 } from '@cotiza/domain';
+import { idField } from '@cotiza/domain/schemas';
 import { InvalidArgumentError } from 'commander';
 
 const ADVICE: Partial<Record<TypingProblem, string>> = {

@@ -1,4 +1,4 @@
-import { refusalSchema } from '@cotiza/domain';
+import { refusalSchema } from '@cotiza/domain/schemas';
 
 const TIMEOUT_MS = 120_000;
 

@@ -1,10 +1,9 @@
 import {
   formatDop,
-  REPORT_OUTCOMES,
-  REPORT_STATES,
   type ProblemReport,
   type ProviderQuote,
 } from '@cotiza/domain';
+import { REPORT_OUTCOMES, REPORT_STATES } from '@cotiza/domain/schemas';
 import { Argument, type Command } from 'commander';
 import { amountArgument, idArgument } from './arguments';
 import { OpsError } from './client';
