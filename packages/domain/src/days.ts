@@ -1,4 +1,5 @@
 import { POLICY } from './limits';
+import type { PostedRequest } from './schemas/request';
 
 export const MINUTE_MS = 60_000;
 export const HOUR_MS = 60 * MINUTE_MS;
@@ -32,6 +33,12 @@ export const daysBetween = (from: Day, to: Day) =>
 
 /** The last day is included. */
 export const hasPassed = (lastDay: Day, now: Instant) => dayOf(now) > lastDay;
+
+/** A request closes with its last day, whether or not its stored status says so yet. */
+export const statusAt = (
+  { status, closesOn }: Pick<PostedRequest, 'status' | 'closesOn'>,
+  now: Instant,
+) => (status === 'open' && hasPassed(closesOn, now) ? 'closed' : status);
 
 export const lastOpenDay = (deadline: Day | null, postedAt: Instant): Day =>
   deadline ?? daysAfter(dayOf(postedAt), POLICY.requestLifeDays);

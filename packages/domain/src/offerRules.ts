@@ -7,12 +7,19 @@ import type {
   Offer,
   OfferInput,
   PricedLine,
+  VisitOffer,
   VisitWindow,
   Work,
   WorkInput,
 } from './schemas/offer';
 import type { ListItem, PostedRequest } from './schemas/request';
 import { totalsOf, type Priceable, type Totals } from './totals';
+
+export const DEFAULT_VISIT: VisitOffer = {
+  place: 'customer',
+  windows: [],
+  feeCredited: false,
+};
 
 type Quotable = Pick<
   PostedRequest,
@@ -204,11 +211,7 @@ export function resolveOffer(
     warrantyDays:
       input.warrantyDays ??
       (isWork(request.kind) ? DEFAULTS.warrantyDays : null),
-    visit:
-      input.visit ??
-      (needsVisit
-        ? { place: 'customer', windows: [], feeCredited: false }
-        : null),
+    visit: input.visit ?? (needsVisit ? DEFAULT_VISIT : null),
   };
   return {
     value,

@@ -35,8 +35,12 @@ function useForgetting(key: string, isSpent: boolean) {
   }, [dispatch, key, isSpent]);
 }
 
-const problemWith = (field: string, error: ZodError | undefined) =>
-  describeFieldError(error?.issues.find(issue => issue.path[0] === field));
+function problemWith(field: string, error: ZodError | undefined) {
+  const issue = error?.issues.find(({ path }) => path[0] === field);
+  return describeFieldError(
+    issue && { type: issue.code, message: issue.message },
+  );
+}
 
 export function useFindingsForm(
   quote: ProviderQuote,

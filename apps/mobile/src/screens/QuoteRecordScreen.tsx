@@ -4,13 +4,13 @@ import {
   isWork,
   QUOTE_MOVES,
   RETRACTED_STATES,
+  statusAt,
   type ProviderQuote,
 } from '@cotiza/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useWindowDimensions } from 'react-native';
-import { statusAt } from '../components/dashboard/ClosedRequestCallout';
 import { ContactPanel } from '../components/dashboard/ContactPanel';
 import { OfferChips } from '../components/dashboard/OfferChips';
 import { QuoteHeading } from '../components/dashboard/QuoteHeading';

@@ -1,11 +1,8 @@
-import type { PostedRequest } from '@cotiza/domain';
+import { statusAt, type PostedRequest } from '@cotiza/domain';
 import { FlashList } from '@shopify/flash-list';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
-import {
-  ClosedRequestCallout,
-  statusAt,
-} from '../components/dashboard/ClosedRequestCallout';
+import { ClosedRequestCallout } from '../components/dashboard/ClosedRequestCallout';
 import { PhotoStrip } from '../components/dashboard/PhotoStrip';
 import { RequestCard } from '../components/dashboard/RequestCard';
 import { VehiclePanel } from '../components/dashboard/VehiclePanel';

@@ -47,6 +47,6 @@ export function builtOnce<Values extends object, Result>(
   };
 }
 
-/** `inArray` for a list of any length. */
+/** `inArray` inside `builtOnce`, where the list is one placeholder. */
 export const isAmong = (column: AnyColumn, list: readonly unknown[]) =>
   sql`${column} = any(${list})`;

@@ -1,9 +1,8 @@
-import { hasPassed, maskTypedFields, type PostedRequest } from '@cotiza/domain';
+import { maskTypedFields, statusAt, type PostedRequest } from '@cotiza/domain';
 import type { RequestRow } from './tables';
 
-/** Does not wait for the job that closes a request. */
 export const isOpen = (request: RequestRow, now: Date) =>
-  request.status === 'open' && !hasPassed(request.closesOn, now);
+  statusAt(request, now) === 'open';
 
 /** The request as the customer typed it, for the customer and for the provider who won it. */
 export const unmaskedRequestView = (
@@ -26,10 +25,7 @@ export const unmaskedRequestView = (
   closesOn: request.closesOn,
   photos: request.photos,
   quoteCount: request.quoteCount,
-  status:
-    request.status === 'open' && !isOpen(request, now)
-      ? 'closed'
-      : request.status,
+  status: statusAt(request, now),
   createdAt: request.createdAt.toISOString(),
 });
 

@@ -1,12 +1,6 @@
-import { hasPassed, type PostedRequest } from '@cotiza/domain';
+import { statusAt, type PostedRequest } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { Callout } from '../ui/Callout';
-
-/** A cached request may be past its last day without knowing it. */
-export const statusAt = (request: PostedRequest, now: Date) =>
-  request.status === 'open' && hasPassed(request.closesOn, now)
-    ? 'closed'
-    : request.status;
 
 export function ClosedRequestCallout({
   request,

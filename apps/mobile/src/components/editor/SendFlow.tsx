@@ -1,4 +1,4 @@
-import { isUnderWay, type ProviderQuote } from '@cotiza/domain';
+import { isUnderWay, statusAt, type ProviderQuote } from '@cotiza/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -13,7 +13,6 @@ import { problemsOf } from '../../utils/drafts/checks';
 import { BLANK_ROW, type Draft } from '../../utils/drafts/draft';
 import { readDraft } from '../../utils/drafts/reading';
 import { describeProblem } from '../../utils/failures';
-import { statusAt } from '../dashboard/ClosedRequestCallout';
 import { Callout } from '../ui/Callout';
 import { EditorFooter } from './EditorFooter';
 import { SendSheet } from './SendSheet';

@@ -1,5 +1,6 @@
 import {
   dayOf,
+  DEFAULT_VISIT,
   formatCentavos,
   hasStarted,
   LIMITS,
@@ -14,7 +15,6 @@ import { useDraft, useEditor } from '../../context/EditorContext';
 import { useScheduledVisits } from '../../hooks/useQuotes';
 import { colors, radii, space, TOUCH_SIZE } from '../../theme';
 import { writeDay, writeHours, writeWindow } from '../../utils/dates';
-import { DEFAULT_VISIT } from '../../utils/drafts/draft';
 import { centavosOf, readFee } from '../../utils/drafts/reading';
 import { VisitTimeSheet } from '../overlays/VisitTimeSheet';
 import { ActionButton } from '../ui/ActionButton';

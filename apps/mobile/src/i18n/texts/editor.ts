@@ -1,3 +1,4 @@
+import { LIMITS } from '@cotiza/domain';
 import type { Texts } from '../bilingual';
 
 export const editor = {
@@ -92,8 +93,8 @@ export const editor = {
   addWindowSpoken: ['Agregar un horario', 'Add a time'],
   removeWindow: ['Quitar el horario {{window}}', 'Remove the time {{window}}'],
   noWindows: [
-    'Ofrece hasta 3 horarios, o acuérdalo por teléfono cuando acepte.',
-    'Offer up to 3 times, or agree one by phone once accepted.',
+    `Ofrece hasta ${LIMITS.visitWindows} horarios, o acuérdalo por teléfono cuando acepte.`,
+    `Offer up to ${LIMITS.visitWindows} times, or agree one by phone once accepted.`,
   ],
   deliveryTerms: ['Entrega y condiciones', 'Delivery and terms'],
   terms: ['Condiciones', 'Terms'],
@@ -181,8 +182,8 @@ export const send = {
   kept: ['Te quedan', 'You keep'],
   balanceAfter: ['Tu saldo pasa a', 'Your balance goes to'],
   signUpSend: [
-    'Tu primera cotización sale sin saldo. Si la aceptan, la comisión queda como deuda y recargas para seguir cotizando.',
-    'Your first quote goes out with no balance. If it is accepted, the commission is owed and you top up to keep quoting.',
+    'Si eres nuevo, tu primera cotización sale sin saldo. Si la aceptan, la comisión queda como deuda y recargas para seguir cotizando.',
+    'If you are new, your first quote goes out with no balance. If it is accepted, the commission is owed and you top up to keep quoting.',
   ],
   free: ['Enviar es gratis.', 'Sending is free.'],
   validUntil: ['Válida hasta el {{day}}.', 'Valid until {{day}}.'],
@@ -195,8 +196,8 @@ export const send = {
     '{{name}}: you put {{price}} and last time it was {{before}}. A zero too many or too few?',
   ],
   slippedMore: [
-    'Hay {{count}} precios más muy distintos de la última vez.',
-    '{{count}} more prices are far from last time.',
+    'Otros precios muy distintos de la última vez: {{count}}.',
+    'Other prices far from last time: {{count}}.',
   ],
   large: [
     'Es un total alto. Revisa los precios antes de enviar.',

@@ -1,4 +1,11 @@
-import type { FieldCode, RefusalCode, TypingProblem } from '@cotiza/domain';
+import {
+  formatDop,
+  LIMITS,
+  POLICY,
+  type FieldCode,
+  type RefusalCode,
+  type TypingProblem,
+} from '@cotiza/domain';
 import type { Pair } from '../bilingual';
 
 const OUR_FAULT: Pair = [
@@ -60,12 +67,12 @@ export const failure: Record<RefusalCode | 'offline', Pair> = {
     'Record what the visit found first.',
   ],
   too_many_extras: [
-    'Ya hay 5 adicionales por aprobar. Espera la respuesta o retira uno.',
-    '5 extras are already pending. Wait for an answer or withdraw one.',
+    `Ya hay ${LIMITS.pendingExtras} adicionales por aprobar. Espera la respuesta o retira uno.`,
+    `${LIMITS.pendingExtras} extras are already pending. Wait for an answer or withdraw one.`,
   ],
   account_deleted: [
-    'La cuenta de este número se está borrando. Podrás registrarlo otra vez a los 14 días del pedido.',
-    'The account of this number is being deleted. It can sign up again 14 days after the request.',
+    `La cuenta de este número se está borrando. Podrás registrarlo otra vez a los ${POLICY.purgeAfterDays} días del pedido.`,
+    `The account of this number is being deleted. It can sign up again ${POLICY.purgeAfterDays} days after the request.`,
   ],
   too_large: [
     'Es demasiado grande para enviarlo.',
@@ -167,8 +174,8 @@ export const fieldProblem: Record<FieldCode, Pair> = {
     'The tasks do not add up to the labour.',
   ],
   total_too_large: [
-    'El total pasa del máximo de RD$50,000,000.00.',
-    'The total is over the limit of RD$50,000,000.00.',
+    `El total pasa del máximo de ${formatDop(LIMITS.maxAmountDop)}.`,
+    `The total is over the limit of ${formatDop(LIMITS.maxAmountDop)}.`,
   ],
   work_only: [
     'Solo aplica a reparaciones y servicios.',

@@ -1,8 +1,9 @@
-import type {
-  ClosedReason,
-  EventType,
-  QuoteState,
-  QuoteTab,
+import {
+  POLICY,
+  type ClosedReason,
+  type EventType,
+  type QuoteState,
+  type QuoteTab,
 } from '@cotiza/domain';
 import type { Pair, Texts } from '../bilingual';
 
@@ -52,8 +53,8 @@ export const event: Record<EventType, Pair> = {
     'The customer confirmed the job',
   ],
   quote_auto_confirmed: [
-    'Se confirmó solo a los 7 días',
-    'Confirmed by itself after 7 days',
+    `Se confirmó solo a los ${POLICY.autoConfirmDays} días`,
+    `Confirmed by itself after ${POLICY.autoConfirmDays} days`,
   ],
   quote_disputed: ['Problema reportado', 'Problem reported'],
   quote_resumed: [

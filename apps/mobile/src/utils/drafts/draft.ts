@@ -1,6 +1,7 @@
 import {
-  DEFAULTS,
+  DEFAULT_VISIT,
   defaultBasis,
+  DEFAULTS,
   formatAmount,
   isWork,
   toCentavos,
@@ -74,11 +75,6 @@ export interface Draft {
 }
 
 export const BLANK_ROW: RowAnswer = { price: '' };
-export const DEFAULT_VISIT: VisitOffer = {
-  place: 'customer',
-  windows: [],
-  feeCredited: false,
-};
 
 export const draftIdOf = ({ requestId, quoteId, purpose }: EditorTarget) =>
   purpose === 'extra' ? `extra:${quoteId}` : `quote:${requestId}`;
