@@ -96,7 +96,7 @@ testAlone(
     const { quote } = sent;
     await app.open('sign-in');
     await signIn(app, server, shop);
-    await app.open('top-up?amountDop=700');
+    await app.open('top-up?shortfallDop=700');
     await app.button('Pagar con tarjeta').click();
     await app.waitUntilStored('transactionId');
     await app.open(`quotes/${quote.id}`);

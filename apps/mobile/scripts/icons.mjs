@@ -1,7 +1,7 @@
 // Draws the app's icons into assets/: a price tag with a tick. Run with `npm run icons -w apps/mobile`.
 import { fileURLToPath } from 'node:url';
 import sharp from 'sharp';
-import { colors } from '../src/theme/index.ts';
+import { colors } from '../src/theme/colors.ts';
 
 // The hole and the tick are cut out, so that the shape alone serves as Android's themed icon.
 const tag = scale => `

@@ -23,8 +23,8 @@ export type StackRoutes = {
   QuoteItems: { quoteId: string; picking?: boolean };
   /** With `requestId`, a quote is waiting to be sent and a new account may be made. */
   SignIn: { requestId?: string };
-  /** With `amountDop`, a send is waiting for this much. */
-  TopUp: { amountDop?: number };
+  /** With `shortfallDop`, a send is waiting for this much. */
+  TopUp: { shortfallDop?: number };
   Notices: undefined;
   Reviews: undefined;
   EditBusiness: undefined;
@@ -72,7 +72,7 @@ export const linking: LinkingOptions<StackRoutes> = {
         parse: { picking: Boolean },
       },
       SignIn: 'sign-in',
-      TopUp: { path: 'top-up', parse: { amountDop: Number } },
+      TopUp: { path: 'top-up', parse: { shortfallDop: Number } },
       Notices: 'notifications',
       Reviews: 'profile/reviews',
       EditBusiness: 'profile/business',

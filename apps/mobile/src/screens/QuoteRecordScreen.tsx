@@ -1,16 +1,7 @@
-import {
-  allows,
-  isWon,
-  isWork,
-  QUOTE_MOVES,
-  RETRACTED_STATES,
-  statusAt,
-  type ProviderQuote,
-} from '@cotiza/domain';
+import { isWon, isWork, type ProviderQuote } from '@cotiza/domain';
 import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 import { ContactPanel } from '../components/dashboard/ContactPanel';
 import { OfferChips } from '../components/dashboard/OfferChips';
 import { QuoteHeading } from '../components/dashboard/QuoteHeading';
@@ -30,14 +21,14 @@ import { AwaitingScreen } from '../components/layout/AwaitingScreen';
 import { StaleBanner, type Loadable } from '../components/layout/LoadStates';
 import { ScreenFrame, ScrollBody } from '../components/layout/ScreenFrame';
 import { TopBar } from '../components/layout/TopBar';
-import type { ButtonAction } from '../components/ui/ActionButton';
-import { ButtonPair, type Actions } from '../components/ui/ButtonPair';
+import { ButtonPair } from '../components/ui/ButtonPair';
 import { GlyphButton } from '../components/ui/GlyphButton';
 import { LinkPanel } from '../components/ui/LinkPanel';
 import { Divider, Panel } from '../components/ui/Panel';
 import { SectionHead } from '../components/ui/SectionHead';
 import { useMarkNoticesRead, useProfile } from '../hooks/useAccount';
-import { useJobSteps, type JobStep } from '../hooks/useJobSteps';
+import { useJobButtons } from '../hooks/useJobButtons';
+import { useJobSteps } from '../hooks/useJobSteps';
 import { usePrivatePhotos } from '../hooks/usePhotos';
 import { usePicking } from '../hooks/usePicking';
 import { useQuote, useScheduledVisits } from '../hooks/useQuotes';
@@ -50,9 +41,6 @@ import { billOf } from '../utils/jobs/bill';
 import { writeJobRecord } from '../utils/jobs/sharedText';
 import { needsPicking } from '../utils/jobs/standing';
 
-/** On a narrower phone the two pinned buttons would stack and hide the job. */
-const FULL_LABELS_WIDTH = 360;
-
 function RecordView({
   quote,
   source,
@@ -63,8 +51,6 @@ function RecordView({
   const { t } = useTranslation();
   const navigation = useNavigation();
   const now = useNow();
-  const { width, fontScale } = useWindowDimensions();
-  const isNarrow = width / fontScale < FULL_LABELS_WIDTH;
   const share = useShareText();
   const businessName = useProfile().data?.businessName;
   const steps = useJobSteps(quote);
@@ -82,52 +68,7 @@ function RecordView({
     ),
   );
 
-  const openEditor = (purpose?: 'edit' | 'extra') =>
-    navigation.navigate('QuoteEditor', {
-      requestId,
-      quoteId,
-      ...(purpose && { purpose }),
-    });
-  const button = (step: JobStep, label: string, icon?: ButtonAction['icon']) =>
-    steps.can[step]
-      ? { label, icon, onPress: () => steps.ask(step) }
-      : undefined;
-
-  function footerActions(): Actions {
-    if (allows(QUOTE_MOVES.edit, status))
-      return {
-        secondary: button('withdraw', t('quote.withdraw')),
-        primary: { label: t('common.edit'), onPress: () => openEditor('edit') },
-      };
-    if (RETRACTED_STATES.includes(status) && statusAt(request, now) === 'open')
-      return {
-        primary: { label: t('quote.again'), onPress: () => openEditor() },
-      };
-    return {
-      secondary: button(
-        'report',
-        t(isNarrow ? 'problem.short' : 'problem.title'),
-      ),
-      primary: button('complete', t('job.complete')),
-    };
-  }
-
-  const footer = footerActions();
-  const visitActions = [
-    button(
-      'findings',
-      t(steps.findings.isStarted ? 'visit.resume' : 'visit.record'),
-      'clipboard-edit-outline',
-    ),
-    button(
-      'schedule',
-      t(visit?.startsAt ? 'visit.reschedule' : 'visit.schedule'),
-    ),
-    button('noShow', t('visit.noShow')),
-    visit?.status === 'no_show'
-      ? button('report', t('problem.short'))
-      : undefined,
-  ].filter(action => action !== undefined);
+  const { footer, visitActions, openEditor } = useJobButtons(quote, steps, now);
   const jobTitle = t(
     isWork(request.kind) ? 'job.title.work' : 'job.title.goods',
   );

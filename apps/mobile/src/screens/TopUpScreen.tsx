@@ -14,7 +14,7 @@ import type { ScreenProps } from '../navigation/routes';
 
 export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
   const { t } = useTranslation();
-  const shortfallDop = route.params?.amountDop;
+  const shortfallDop = route.params?.shortfallDop;
   const askedDop = shortfallDop && topUpFor(shortfallDop);
   const { current, status, wallet, start, startOver } = useTopUp(askedDop);
   const balanceDop = wallet.firstPage?.balanceDop;

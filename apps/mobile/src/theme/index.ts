@@ -1,34 +1,6 @@
 import { PixelRatio, type TextStyle, type ViewStyle } from 'react-native';
 
-export const colors = {
-  /** For large fills, icons and titles of 20 and up. Under or as small text, use `red`. */
-  brand: '#e5383b',
-  red: '#d11b1f',
-  redDeep: '#bb282b',
-  redTint: '#ffe8e8',
-  page: '#f5f5f5',
-  card: '#ffffff',
-  cardBorder: '#f0f0f0',
-  sectionHead: '#e8e8e8',
-  tabBar: '#e8ebf2',
-  divider: '#dadada',
-  fieldBorder: '#949494',
-  vehiclePanel: '#d4d9e3',
-  ink: '#1a1a1a',
-  inkSoft: '#4c4c4c',
-  inkFaint: '#6b6b6b',
-  onColor: '#ffffff',
-  amber: '#ffad2a',
-  amberTint: '#fff3dc',
-  green: '#1e7a1e',
-  greenTint: '#e4f4e4',
-  blue: '#0072cb',
-  orange: '#bf4c00',
-  sea: '#d3e6f5',
-  land: '#f3f1ea',
-  clear: 'transparent',
-} as const;
-export type ColorName = keyof typeof colors;
+export { colors, type ColorName } from './colors';
 
 export const space = { xs: 4, sm: 8, md: 12, lg: 16, xl: 24 } as const;
 export const radii = {

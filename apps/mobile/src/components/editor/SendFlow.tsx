@@ -118,9 +118,9 @@ export function SendFlow({ quote, onSent }: Props) {
           });
           review();
         }}
-        onTopUp={amountDop => {
+        onTopUp={shortfallDop => {
           sending.reset();
-          navigation.navigate('TopUp', { amountDop });
+          navigation.navigate('TopUp', { shortfallDop });
         }}
       />
     </>

@@ -1,4 +1,4 @@
-import type { ReactNode } from 'react';
+import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -31,6 +31,10 @@ export function BottomSheet({
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const paddingBottom = Math.max(insets.bottom, space.md);
+  // Until one is opened, the gesture and animation libraries need not start.
+  const [hasOpened, setOpened] = useState(false);
+  if (visible && !hasOpened) setOpened(true);
+  if (!hasOpened) return null;
   return (
     <Backdrop
       visible={visible}
