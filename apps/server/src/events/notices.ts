@@ -5,7 +5,7 @@ import {
   type NoticesRead,
   type PageQuery,
 } from '@cotiza/domain';
-import { and, eq, inArray, lte, not } from 'drizzle-orm';
+import { and, eq, lte, not, sql } from 'drizzle-orm';
 import { mapPage, readPage } from '../db/paging';
 import { alertsOf, findProvider, updateProvider } from '../providers/providers';
 import { quotes } from '../quotes/tables';
@@ -85,5 +85,6 @@ export async function markNoticesRead(
   await tx.db
     .update(events)
     .set({ read: true })
-    .where(inArray(events.seq, locked));
+    // With `in`, the planner expects many rows for a busy provider and reads the whole table.
+    .where(sql`${events.seq} = any(array(${locked}))`);
 }

@@ -38,7 +38,7 @@ export const events = pgTable(
       .on(table.notifyId, table.seq)
       .where(sql`notify_id is not null`),
     index('events_unread')
-      .on(table.notifyId, table.seq)
+      .on(table.notifyId)
       .where(sql`notify_id is not null and not read`),
   ],
 );
