@@ -122,3 +122,17 @@ test('a list of 500 items can be posted and quoted, and one of 501 cannot', asyn
   });
   expect(quote.totalDop).toBe(2502.5);
 });
+
+test('a page is gzipped only for a caller who takes it, and reads the same', async () => {
+  await postAt(CONTACT, { description: 'Una verja larga. '.repeat(100) });
+  const read = async encodings => {
+    const answer = await fetch(server.url + feedAt(CONTACT), {
+      headers: { 'accept-encoding': encodings },
+    });
+    return [answer.headers.get('content-encoding'), await answer.json()];
+  };
+  const [plain, page] = await read('identity');
+  expect(plain).toBeNull();
+  expect(await read('br, gzip')).toEqual(['gzip', page]);
+  expect(await read('gzip;q=0')).toEqual([null, page]);
+});

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS, MINUTE_MS } from '@cotiza/domain';
-import compress from '@fastify/compress';
 import Fastify from 'fastify';
 import { validatorCompiler } from 'fastify-type-provider-zod';
 import helmet from 'helmet';
@@ -23,6 +22,7 @@ import { visitRoutes } from '../visits/routes';
 import { walletRoutes } from '../wallet/routes';
 import { createApi } from './api';
 import { acceptBodies } from './bodies';
+import { gzipAnswers } from './compression';
 import { answerError } from './errors';
 import { healthRoutes } from './health';
 import { serializers } from './logging';
@@ -51,8 +51,6 @@ const SUBJECTS = [
 /** Long enough for a photo over a poor signal. */
 const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
 const IDLE_SWEEP_MS = 100;
-/** Up to here a gzip stream costs more time than the gzip itself, and its buffers hold memory. */
-const GZIP_AT_ONCE_BYTES = 128 * 1024;
 
 // Helmet itself, since its Fastify plugin reads these options again for every call.
 const setSecurityHeaders = helmet({
@@ -89,11 +87,7 @@ export async function buildApp(services: Services) {
     reply.header('x-request-id', request.id);
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
-  await app.register(compress, {
-    encodings: ['gzip'],
-    globalDecompression: false,
-    syncThreshold: GZIP_AT_ONCE_BYTES,
-  });
+  await gzipAnswers(app);
   await acceptBodies(app);
   await limitRates(app, services);
   await describeApi(app);

@@ -105,34 +105,40 @@ export function DrawnMap({ point, onMove }: MapProps) {
         onPress={movePin}
         focusable={false}
       >
-        <Svg width={width} height={MAP_HEIGHT}>
-          <Path d={outlines(view)} fill={colors.land} stroke={colors.divider} />
-          {labels(view, width).map(({ name, x, y }) => (
-            <G key={`${name}${x}`}>
-              <Circle cx={x} cy={y} r={2} fill={colors.fieldBorder} />
-              <SvgText
-                x={x}
-                y={y + 13}
-                fontSize={10}
-                fontFamily={typography.chip.fontFamily}
-                textAnchor="middle"
-                fill={colors.inkSoft}
-              >
-                {name}
-              </SvgText>
-            </G>
-          ))}
-          {!onMove && (
-            <Circle
-              cx={width / 2}
-              cy={MAP_HEIGHT / 2}
-              r={Math.max(6, AREA_RADIUS_KM * pixelsPerKm)}
-              fill={colors.brand}
-              fillOpacity={0.18}
-              stroke={colors.brand}
+        {width > 0 && (
+          <Svg width={width} height={MAP_HEIGHT}>
+            <Path
+              d={outlines(view)}
+              fill={colors.land}
+              stroke={colors.divider}
             />
-          )}
-        </Svg>
+            {labels(view, width).map(({ name, x, y }) => (
+              <G key={`${name}${x}`}>
+                <Circle cx={x} cy={y} r={2} fill={colors.fieldBorder} />
+                <SvgText
+                  x={x}
+                  y={y + 13}
+                  fontSize={10}
+                  fontFamily={typography.chip.fontFamily}
+                  textAnchor="middle"
+                  fill={colors.inkSoft}
+                >
+                  {name}
+                </SvgText>
+              </G>
+            ))}
+            {!onMove && (
+              <Circle
+                cx={width / 2}
+                cy={MAP_HEIGHT / 2}
+                r={Math.max(6, AREA_RADIUS_KM * pixelsPerKm)}
+                fill={colors.brand}
+                fillOpacity={0.18}
+                stroke={colors.brand}
+              />
+            )}
+          </Svg>
+        )}
       </Pressable>
       {onMove && (
         <View style={[sheet.pin, { left: (width - PIN_SIZE) / 2 }]}>
