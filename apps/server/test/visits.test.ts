@@ -117,3 +117,11 @@ test('the warranty runs from the day of completion', async () => {
     warrantyUntil: daysAfter(dayOf(server.now()), 30),
   });
 });
+
+test('blank findings are missing, not too short', async () => {
+  const deal = await server.wonDiagnosis();
+  for (const findings of ['', ' \n', undefined])
+    expect(await deal.attempt('visit/done', { findings })).toBe(
+      '422 findings required',
+    );
+});

@@ -13,7 +13,7 @@ export const textField = (max: number, min = 0) =>
   z
     .string()
     .trim()
-    .min(min)
+    .min(min, { error: ({ input }) => (input === '' ? 'required' : undefined) })
     .max(max)
     .refine(text => STORABLE.test(text), 'bad_characters');
 
