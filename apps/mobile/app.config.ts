@@ -31,7 +31,6 @@ const PERMISSION_TEXTS = {
 const config: ExpoConfig = {
   name: 'Cotiza',
   slug: 'cotiza',
-  version: '1.0.0',
   scheme: 'cotiza',
   orientation: 'portrait',
   userInterfaceStyle: 'light',
