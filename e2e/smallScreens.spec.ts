@@ -1,6 +1,7 @@
 import { linesFor, REPAIR } from '../apps/server/test/support/client';
 import { expect, test } from './support/fixtures';
 import { diagnosisAt, windowIn, winJob } from './support/jobs';
+import { scaleText } from './support/largeText';
 
 const LONG_ITEM =
   'Tubo de polipropileno termofusión 3/4 × 19 pies, agua caliente';
@@ -29,12 +30,27 @@ function findMisfits() {
   );
 }
 
+/** Runs in the page. Split over two lines, an amount reads as another amount. */
+function findSplitAmounts() {
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  const split = [];
+  while (texts.nextNode()) {
+    const text = texts.currentNode;
+    for (const { 0: amount, index } of text.data.matchAll(
+      /RD\$[\d,]+\.\d\d/g,
+    )) {
+      const range = new Range();
+      range.setStart(text, index);
+      range.setEnd(text, index + amount.length);
+      if (range.getClientRects().length > 1) split.push(amount);
+    }
+  }
+  return split;
+}
+
 test.use({ viewport: { width: 320, height: 640 } });
 
-test('long names and millions fit 320 px in English, with every control 44 px or more', async ({
-  app,
-  server,
-}) => {
+async function expectEveryScreenToFit(app, server) {
   const shop = await server.signUp({
     balanceDop: 20_000,
     businessName: 'Ferretería y Centro de Terminaciones Hermanos Rodríguez SRL',
@@ -64,6 +80,7 @@ test('long names and millions fit 320 px in English, with every control 44 px or
     await expect.soft
       .poll(() => app.page.evaluate(findMisfits), { message: screen })
       .toEqual([]);
+    expect.soft(await app.page.evaluate(findSplitAmounts), screen).toEqual([]);
   }
 
   await app.openAs(shop, 'profile');
@@ -94,6 +111,17 @@ test('long names and millions fit 320 px in English, with every control 44 px or
   await expectToFit('priced list', 'RD$12,345,675.00');
   await app.button('Review and send').click();
   await expectToFit('confirm send', 'Your balance goes to');
+}
+
+test('long names and millions fit 320 px in English, with every control 44 px or more', ({
+  app,
+  server,
+}) => expectEveryScreenToFit(app, server));
+
+test('they also fit with text at 200%', async ({ app, server }) => {
+  await scaleText(app.page, 2);
+  await expectEveryScreenToFit(app, server);
+  await expect(app.text('Your balance goes to')).toHaveCSS('font-size', '28px');
 });
 
 test('a long task name wraps in its field', async ({ app, post }) => {

@@ -14,10 +14,11 @@ interface Props extends TextProps {
   centered?: boolean;
 }
 
-/** These start large, so they stop growing a little above body text at 200%. */
+/** These start large and stop growing near body text at 200%, where millions still fit on one line. */
 const MOST_GROWTH: Partial<Record<TextVariant, number>> = {
   total: 1.5,
   headline: 1.7,
+  amount: 1.7,
 };
 
 export function AppText({
