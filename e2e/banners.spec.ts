@@ -1,4 +1,3 @@
-import { linesFor } from '../apps/server/test/support/client';
 import { expect, test } from './support/fixtures';
 
 const ACCEPTED = 'El cliente aceptó tu cotización';
@@ -6,22 +5,13 @@ const NEW_REQUEST = 'Nueva solicitud cerca de ti';
 
 const banner = app => app.page.getByRole('status');
 
-async function shopWithQuote({ server, post }) {
-  const shop = await server.signUp({ balanceDop: 1000 });
-  const request = await post();
-  const quote = await shop.post('/quotes', {
-    requestId: request.id,
-    lines: linesFor(request, 2000),
-  });
-  return { shop, quote };
-}
-
 test('a new request does not push away news of a quote', async ({
   app,
-  server,
   post,
+  sent: { quote },
+  server,
+  shop,
 }) => {
-  const { shop, quote } = await shopWithQuote({ server, post });
   await app.openAs(shop, '', { live: true });
   await server.accept(quote);
   await expect(banner(app)).toContainText(ACCEPTED);
@@ -35,10 +25,10 @@ test('a new request does not push away news of a quote', async ({
 
 test('a banner leaves the buttons clear, and does not offer to open the quote that is open', async ({
   app,
+  sent: { quote },
   server,
-  post,
+  shop,
 }) => {
-  const { shop, quote } = await shopWithQuote({ server, post });
   await app.openAs(shop, `quotes/${quote.id}`, { live: true });
   const back = await app.button('Volver').boundingBox();
   const footer = await app.button('Editar').boundingBox();

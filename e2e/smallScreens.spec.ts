@@ -50,7 +50,7 @@ function findSplitAmounts() {
 
 test.use({ viewport: { width: 320, height: 640 } });
 
-async function expectEveryScreenToFit(app, server) {
+async function expectScreensToFit(app, server) {
   const shop = await server.signUp({
     balanceDop: 20_000,
     businessName: 'Ferretería y Centro de Terminaciones Hermanos Rodríguez SRL',
@@ -116,11 +116,11 @@ async function expectEveryScreenToFit(app, server) {
 test('long names and millions fit 320 px in English, with every control 44 px or more', ({
   app,
   server,
-}) => expectEveryScreenToFit(app, server));
+}) => expectScreensToFit(app, server));
 
 test('they also fit with text at 200%', async ({ app, server }) => {
   await scaleText(app.page, 2);
-  await expectEveryScreenToFit(app, server);
+  await expectScreensToFit(app, server);
   await expect(app.text('Your balance goes to')).toHaveCSS('font-size', '28px');
 });
 
