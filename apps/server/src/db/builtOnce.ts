@@ -1,4 +1,4 @@
-import { sql, type AnyColumn } from 'drizzle-orm';
+import { sql } from 'drizzle-orm';
 import type { Database } from './database';
 
 interface Prepared<Result> {
@@ -46,7 +46,3 @@ export function builtOnce<Values extends object, Result>(
     return query.execute(values as Record<string, unknown>);
   };
 }
-
-/** `inArray` inside `builtOnce`, where the list is one placeholder. */
-export const isAmong = (column: AnyColumn, list: readonly unknown[]) =>
-  sql`${column} = any(${list})`;

@@ -1,33 +1,24 @@
 import type { Badge, FeedFilter, ProfileChanges } from '@cotiza/domain';
 import { eq } from 'drizzle-orm';
-import { builtOnce, isAmong } from '../db/builtOnce';
+import { builtOnce } from '../db/builtOnce';
 import type { Database } from '../db/database';
 import { found, Refusal } from '../refusal';
 import type { Tx } from '../services';
 import { providers, type ProviderRow } from './tables';
 
-const selectProvider = builtOnce((db, { id }: { id: string }) =>
-  db.select().from(providers).where(eq(providers.id, id)),
+const selectProvider = (db: Database, { id }: { id: string }) =>
+  db.select().from(providers).where(eq(providers.id, id));
+const readRow = builtOnce(selectProvider);
+const lockRow = builtOnce((db, which: { id: string }) =>
+  selectProvider(db, which).for('no key update'),
 );
 
 export const findProvider = async (db: Database, id: string) =>
-  found(await selectProvider(db, { id }));
-
-const lockInOrder = builtOnce((db, { ids }: { ids: string[] }) =>
-  db
-    .select()
-    .from(providers)
-    .where(isAmong(providers.id, ids))
-    .orderBy(providers.id)
-    .for('no key update'),
-);
+  found(await readRow(db, { id }));
 
 /** Locks come in one order everywhere: the request, its quotes, then providers by id, all at once. */
-export const lockProviders = (tx: Tx, ids: string[]) =>
-  lockInOrder(tx.db, { ids });
-
 export const lockProvider = async (tx: Tx, id: string) =>
-  found(await lockProviders(tx, [id]));
+  found(await lockRow(tx.db, { id }));
 
 /** For what a provider does: their session may have ended since it was checked. */
 export async function lockActiveProvider(tx: Tx, id: string) {

@@ -24,22 +24,24 @@ export const isQuote = ({ quoteId, providerId }: WhichQuote) =>
     providerId ? eq(quotes.providerId, providerId) : undefined,
   );
 
-const lockItsRequest = builtOnce((db, which: WhichQuote) =>
-  db
+const lockBoth = builtOnce((db, which: WhichQuote) => {
+  const itsRequestId = db
+    .select({ id: quotes.requestId })
+    .from(quotes)
+    .where(isQuote(which));
+  // The subquery locks its row before the join has a quote to lock.
+  const request = db
     .select()
     .from(requests)
-    .where(
-      eq(
-        requests.id,
-        db.select({ id: quotes.requestId }).from(quotes).where(isQuote(which)),
-      ),
-    )
-    .for('no key update'),
-);
-
-const lockQuote = builtOnce((db, which: WhichQuote) =>
-  db.select().from(quotes).where(isQuote(which)).for('no key update'),
-);
+    .where(eq(requests.id, itsRequestId))
+    .for('no key update')
+    .as('request');
+  return db
+    .select()
+    .from(request)
+    .innerJoin(quotes, isQuote(which))
+    .for('no key update', { of: quotes });
+});
 
 /** Locks the request before the quote; the other order deadlocks. Another provider's quote is not found. */
 export async function lockDeal(
@@ -47,9 +49,8 @@ export async function lockDeal(
   quoteId: string,
   providerId: string | null = null,
 ): Promise<Deal> {
-  const request = found(await lockItsRequest(db, { quoteId, providerId }));
-  const quote = found(await lockQuote(db, { quoteId, providerId }));
-  return { request, quote };
+  const locked = found(await lockBoth(db, { quoteId, providerId }));
+  return { request: locked.request, quote: locked.quotes };
 }
 
 const selectQuotesOn = builtOnce((db, { requestId }: { requestId: string }) =>

@@ -1,9 +1,9 @@
 import type { PageQuery } from '@cotiza/domain';
-import { eq, inArray, type SQL } from 'drizzle-orm';
-import { builtOnce, isAmong } from '../db/builtOnce';
+import { eq, inArray, sql, type SQL } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
 import type { Database } from '../db/database';
 import { readPage } from '../db/paging';
-import { events } from '../events/tables';
+import { events, type EventRow } from '../events/tables';
 import { extras } from '../extras/tables';
 import { providers } from '../providers/tables';
 import { found } from '../refusal';
@@ -13,6 +13,18 @@ import { visits } from '../visits/tables';
 import { isQuote, type WhichQuote } from './deals';
 import { quotes, reviews } from './tables';
 
+type TimelineEntry = Pick<EventRow, 'type' | 'actor' | 'extraId'> & {
+  createdAt: string;
+};
+
+const timeline = sql<TimelineEntry[]>`to_json(array(
+  select json_build_object(
+    'type', ${events.type}, 'actor', ${events.actor},
+    'extraId', ${events.extraId}, 'createdAt', ${events.createdAt}
+  )
+  from ${events} where ${events.quoteId} = ${quotes.id} order by ${events.seq}
+))`;
+
 const selectQuotes = (db: Database) =>
   db
     .select({
@@ -21,6 +33,7 @@ const selectQuotes = (db: Database) =>
       provider: providers,
       visit: visits,
       review: reviews,
+      timeline,
     })
     .from(quotes)
     .innerJoin(requests, eq(requests.id, quotes.requestId))
@@ -32,21 +45,13 @@ const selectQuote = builtOnce((db, which: WhichQuote) =>
   selectQuotes(db).where(isQuote(which)),
 );
 
-const selectEvents = builtOnce((db, { ids }: { ids: string[] }) =>
-  db
-    .select()
-    .from(events)
-    .where(isAmong(events.quoteId, ids))
-    .orderBy(events.seq),
-);
-
 /** Completes each quote with everything that either party is shown of it. */
 async function withHistories(
   db: Database,
   rows: Awaited<ReturnType<typeof selectQuotes>>,
 ) {
   const ids = rows.map(row => row.quote.id);
-  const allEvents = ids.length > 0 ? await selectEvents(db, { ids }) : [];
+  const allEvents = rows.flatMap(row => row.timeline);
   // Every extra and report leaves an event, so most pages need neither query.
   const allExtras = allEvents.some(event => event.extraId)
     ? await db
@@ -64,11 +69,10 @@ async function withHistories(
     : [];
 
   return rows.map(row => {
-    const isItsOwn = ({ quoteId }: { quoteId: string | null }) =>
+    const isItsOwn = ({ quoteId }: { quoteId: string }) =>
       quoteId === row.quote.id;
     return {
       ...row,
-      events: allEvents.filter(isItsOwn),
       extras: allExtras.filter(isItsOwn),
       report: allReports.findLast(isItsOwn),
     };

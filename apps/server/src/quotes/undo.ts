@@ -2,7 +2,7 @@ import { HOUR_MS, isWon, later, POLICY } from '@cotiza/domain';
 import { extrasOf } from '../extras/moves';
 import { lockWithReferrer, reverseReferralCredit } from '../referrals/credits';
 import { Refusal } from '../refusal';
-import { endRequest, lockRequest } from '../requests/requests';
+import { endRequest, findRequest, lockRequest } from '../requests/requests';
 import { isOpen } from '../requests/views';
 import type { Tx } from '../services';
 import { findVisit } from '../visits/moves';
@@ -55,7 +55,8 @@ export async function cancelRequest(tx: Tx, requestId: string) {
       await moveQuote(tx, quote, 'cancel');
     }
   }
-  return endRequest(tx, requestId, 'cancelled');
+  await endRequest(tx, requestId, 'cancelled');
+  return findRequest(tx.db, requestId);
 }
 
 export async function voidJob(

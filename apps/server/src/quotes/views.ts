@@ -58,11 +58,9 @@ function sharedView(record: QuoteRecord): SharedQuote {
     coverage: quote.coverage,
     validUntil: quote.validUntil,
     chosenFulfilment: quote.chosenFulfilment,
-    timeline: record.events.map(({ type, actor, extraId, createdAt }) => ({
-      type,
-      actor,
-      extraId,
-      createdAt: createdAt.toISOString(),
+    timeline: record.timeline.map(entry => ({
+      ...entry,
+      createdAt: new Date(entry.createdAt).toISOString(),
     })),
     warrantyUntil:
       warrantyDays && quote.completedAt && isWon(quote.status)

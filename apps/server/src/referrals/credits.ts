@@ -1,30 +1,38 @@
 import { POLICY, toCentavos } from '@cotiza/domain';
-import { and, eq, isNull } from 'drizzle-orm';
-import { findProvider, lockProviders } from '../providers/providers';
-import type { ProviderRow } from '../providers/tables';
+import { and, eq, isNull, or } from 'drizzle-orm';
+import { builtOnce } from '../db/builtOnce';
+import { providers, type ProviderRow } from '../providers/tables';
 import type { Deal } from '../quotes/deals';
 import { found } from '../refusal';
 import type { Tx } from '../services';
 import { post } from '../wallet/ledger';
 import { referrals } from './tables';
 
+const lockPair = builtOnce((db, { providerId }: { providerId: string }) => {
+  const { id, referredBy, phone, deletionRequestedAt } = providers;
+  const isInvitee = eq(id, providerId);
+  const inviter = db.select({ referredBy }).from(providers).where(isInvitee);
+  return db
+    .select({ id, phone, deletionRequestedAt })
+    .from(providers)
+    .where(or(isInvitee, eq(id, inviter)))
+    .orderBy(id)
+    .for('no key update');
+});
+
 /** Locks a provider together with whoever invited them, since either balance may move. */
 export async function lockWithReferrer(tx: Tx, providerId: string) {
-  const { referredBy } = await findProvider(tx.db, providerId);
-  const locked = await lockProviders(
-    tx,
-    referredBy ? [providerId, referredBy] : [providerId],
-  );
+  const locked = await lockPair(tx.db, { providerId });
   return {
     provider: found(locked.filter(({ id }) => id === providerId)),
-    referrer: locked.find(({ id }) => id === referredBy),
+    referrer: locked.find(({ id }) => id !== providerId),
   };
 }
 
 export async function creditReferrer(
   tx: Tx,
   { request, quote }: Deal,
-  referrer: ProviderRow,
+  referrer: Pick<ProviderRow, 'id' | 'phone' | 'deletionRequestedAt'>,
 ) {
   if (referrer.deletionRequestedAt || referrer.phone === request.contact?.phone)
     return;

@@ -32,7 +32,7 @@ const insertRow = builtOnce((db, row: typeof requests.$inferInsert) =>
 
 const setStatus = builtOnce(
   (db, { id, status }: Pick<RequestRow, 'id' | 'status'>) =>
-    db.update(requests).set({ status }).where(eq(requests.id, id)).returning(),
+    db.update(requests).set({ status }).where(eq(requests.id, id)),
 );
 
 export const findRequest = async (db: Database, id: string) =>
@@ -73,12 +73,11 @@ export async function endRequest(
   id: string,
   status: Exclude<RequestState, 'open'>,
 ) {
-  const request = found(await setStatus(tx.db, { id, status }));
+  await setStatus(tx.db, { id, status });
   if (status === 'cancelled')
     await recordRequestEvent(tx, id, 'request_cancelled', 'customer');
   if (status === 'closed')
     await recordRequestEvent(tx, id, 'request_closed', 'system');
-  return request;
 }
 
 export async function countQuotes(tx: Tx, id: string, change: 1 | -1) {
