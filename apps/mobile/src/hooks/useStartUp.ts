@@ -3,7 +3,12 @@ import { useEffect, useState } from 'react';
 import { startTranslations } from '../i18n';
 import { watchConnectivity } from '../services/connectivity';
 import { keepPhotosNamedIn } from '../services/photoFile';
-import { dropAllCopies, dropOldCopies } from '../services/queryCache';
+import {
+  dropAllCopies,
+  dropOldCopies,
+  keys,
+  preloadCopy,
+} from '../services/queryCache';
 import { tokenVault } from '../services/tokenVault';
 import { openStore } from '../store';
 import { FONTS } from '../theme/fonts';
@@ -16,7 +21,11 @@ async function startUp() {
   const [store, token] = await Promise.all([
     openStore(),
     tokenVault.read().catch(() => null),
-    loadAsync(FONTS).catch(() => {}),
+    Promise.allSettled([
+      loadAsync(FONTS),
+      preloadCopy(keys.feed),
+      preloadCopy(keys.settings),
+    ]),
   ]);
   await startTranslations(store.getState().preferences.language);
   watchConnectivity();

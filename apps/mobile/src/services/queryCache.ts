@@ -1,6 +1,10 @@
 import { DAY_MS } from '@cotiza/domain';
 import { experimental_createQueryPersister } from '@tanstack/query-persist-client-core';
-import { QueryClient, type QueryPersister } from '@tanstack/react-query';
+import {
+  hashKey,
+  QueryClient,
+  type QueryPersister,
+} from '@tanstack/react-query';
 import { isUnanswered } from '../utils/failures';
 import { storageArea } from './deviceStorage';
 
@@ -89,6 +93,12 @@ export const queryClient: QueryClient = new QueryClient({
 queryClient.setQueryDefaults(keys.account, {
   persister: copyFirst(accountPersister),
 });
+
+/** Has a copy in memory, and stale, before its screen is first drawn. */
+export async function preloadCopy(queryKey: readonly unknown[]) {
+  const copy = await publicPersister.retrieveQuery(hashKey(queryKey));
+  queryClient.setQueryData(queryKey, copy, { updatedAt: 0 });
+}
 
 /** A fetch under way may have left before the change, but on a poor signal cancelling it would show nothing ever. */
 async function fetchAfresh(queryKey: readonly unknown[]) {
