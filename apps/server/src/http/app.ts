@@ -23,6 +23,7 @@ import { walletRoutes } from '../wallet/routes';
 import { createApi } from './api';
 import { acceptBodies } from './bodies';
 import { gzipAnswers } from './compression';
+import { drainOnClose } from './draining';
 import { answerError } from './errors';
 import { healthRoutes } from './health';
 import { serializers } from './logging';
@@ -50,7 +51,6 @@ const SUBJECTS = [
 
 /** Long enough for a photo over a poor signal. */
 const REQUEST_TIMEOUT_MS = 3 * MINUTE_MS;
-const IDLE_SWEEP_MS = 100;
 
 // Helmet itself, since its Fastify plugin reads these options again for every call.
 const setSecurityHeaders = helmet({
@@ -101,12 +101,7 @@ export async function buildApp(services: Services) {
     // Closing the transport, not the socket, leaves phones trying to reconnect.
     io.engine.close();
     await io.of('/').adapter.close();
-    // Node closes only the connections that are idle now, and would wait on those kept alive after their answer.
-    const sweep = setInterval(
-      () => app.server.closeIdleConnections(),
-      IDLE_SWEEP_MS,
-    ).unref();
-    app.server.once('close', () => clearInterval(sweep));
   });
+  drainOnClose(app);
   return { app, api, io };
 }
