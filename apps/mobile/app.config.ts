@@ -9,6 +9,7 @@ const { GOOGLE_MAPS_API_KEY, WEB_BASE_PATH } = process.env as Record<
 const APP_ID = 'com.cotiza.negocios';
 const BRAND_RED = '#e5383b';
 
+// Motion is never asked for, but expo-location links it in, and the App Store then demands its text.
 const PERMISSION_TEXTS = {
   es: {
     NSLocationWhenInUseUsageDescription:
@@ -17,6 +18,7 @@ const PERMISSION_TEXTS = {
       'Usamos la cámara para las fotos de una visita o de un problema que reportas.',
     NSPhotoLibraryUsageDescription:
       'Elige las fotos de una visita o de un problema que reportas.',
+    NSMotionUsageDescription: 'Cotiza no usa tus datos de movimiento.',
   },
   en: {
     NSLocationWhenInUseUsageDescription:
@@ -25,6 +27,7 @@ const PERMISSION_TEXTS = {
       'We use the camera for photos of a visit, or of a problem that you report.',
     NSPhotoLibraryUsageDescription:
       'Choose the photos of a visit, or of a problem that you report.',
+    NSMotionUsageDescription: 'Cotiza does not use your motion data.',
   },
 };
 
@@ -73,7 +76,6 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
