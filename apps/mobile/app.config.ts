@@ -62,6 +62,13 @@ const config: ExpoConfig = {
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'ACCESS_WIFI_STATE',
+      // From androidx.biometric, under expo-secure-store.
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      // From androidx.work, under react-native-maps.
+      'WAKE_LOCK',
+      'RECEIVE_BOOT_COMPLETED',
+      'FOREGROUND_SERVICE',
     ].map(name => `android.permission.${name}`),
   },
   web: {
