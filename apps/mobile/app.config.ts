@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidStyles,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const { GOOGLE_MAPS_API_KEY, WEB_BASE_PATH } = process.env as Record<
   string,
@@ -36,7 +41,6 @@ const config: ExpoConfig = {
   slug: 'cotiza',
   scheme: 'cotiza',
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: {
     es: { ios: PERMISSION_TEXTS.es },
@@ -44,6 +48,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
+    userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDevelopmentRegion: 'es', ...PERMISSION_TEXTS.es },
   },
@@ -101,12 +106,32 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
-// AsyncStorage's own limit on Android is 6 MB, which a busy month of quotes would fill.
-export default withGradleProperties(config, gradle => {
-  const key = 'AsyncStorage_db_size_in_MB';
-  gradle.modResults = [
-    ...gradle.modResults.filter(line => !('key' in line) || line.key !== key),
-    { type: 'property', key, value: '50' },
-  ];
-  return gradle;
-});
+/** AsyncStorage's own limit on Android is 6 MB, which a busy month of quotes would fill. */
+const withLargerStorage: ConfigPlugin = app =>
+  withGradleProperties(app, gradle => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradle.modResults = [
+      ...gradle.modResults.filter(line => !('key' in line) || line.key !== key),
+      { type: 'property', key, value: '50' },
+    ];
+    return gradle;
+  });
+
+/** Expo's theme follows Android's dark mode, which puts a pale caret in white fields and a dark window behind them. */
+const withLightTheme: ConfigPlugin = app =>
+  withAndroidStyles(app, styles => {
+    const { assignStylesValue, getAppThemeGroup, getStyleParent } =
+      AndroidConfig.Styles;
+    const parent = getAppThemeGroup();
+    for (const [name, value] of Object.entries({
+      colorAccent: BRAND_RED,
+      // Some phones invert a light app's colours unless told not to.
+      'android:forceDarkAllowed': 'false',
+    }))
+      assignStylesValue(styles.modResults, { add: true, parent, name, value });
+    const theme = getStyleParent(styles.modResults, parent);
+    if (theme) theme.$.parent = 'Theme.AppCompat.Light.NoActionBar';
+    return styles;
+  });
+
+export default withLightTheme(withLargerStorage(config));
