@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { WebView } from 'react-native-webview';
 import { colors } from '../../theme';
@@ -9,14 +9,16 @@ const originOf = (url: string) => url.match(/^https?:\/\/[^/?#]+/)?.[0];
 
 /** The gateway's page, which may not lead anywhere outside its own origin. Whatever it shows proves nothing. */
 export function PaymentPage({ url, label }: { url: string; label: string }) {
-  const page = useRef<WebView>(null);
+  // A new view, because one whose process has died cannot be reloaded, and a reload would post the card again.
+  const [opening, setOpening] = useState(0);
+  const reopen = () => setOpening(opening + 1);
   const unreachable = {
     error: new Failure('offline'),
-    refetch: () => Promise.resolve(page.current?.reload()),
+    refetch: () => Promise.resolve(reopen()),
   };
   return (
     <WebView
-      ref={page}
+      key={opening}
       source={{ uri: url }}
       aria-label={label}
       // An address outside this list would be handed to the phone's browser instead of being refused.
@@ -25,6 +27,9 @@ export function PaymentPage({ url, label }: { url: string; label: string }) {
       onShouldStartLoadWithRequest={request =>
         request.isTopFrame === false || originOf(request.url) === originOf(url)
       }
+      // A phone short of memory ends the page while its owner reads the bank's SMS.
+      onRenderProcessGone={reopen}
+      onContentProcessDidTerminate={reopen}
       setSupportMultipleWindows={false}
       incognito
       startInLoadingState
