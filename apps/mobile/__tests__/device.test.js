@@ -1,6 +1,7 @@
 import { act, fireEvent, screen, waitFor } from '@testing-library/react-native';
 import * as Location from 'expo-location';
 import {
+  AccessibilityInfo,
   BackHandler,
   KeyboardAvoidingView,
   Platform,
@@ -19,6 +20,7 @@ import {
   open,
   post,
   see,
+  send,
   server,
   shownModals,
   tap,
@@ -144,6 +146,17 @@ onIos(
     await see('Usar mi ubicación');
   },
 );
+
+test('a screen reader hears of a send, though the screen changes', async () => {
+  const shop = await server.signUp({ balanceDop: 1000 });
+  await open({ link: `requests/${(await post()).id}/quote`, as: shop });
+  await type('Precio de Cemento gris', '450');
+  await send();
+  await see('Enviada');
+  expect(
+    AccessibilityInfo.announceForAccessibilityWithOptions,
+  ).toHaveBeenCalledWith('Cotización enviada', { priority: 'high' });
+});
 
 test('after being killed it is still signed in, and catches up', async () => {
   const request = await post();

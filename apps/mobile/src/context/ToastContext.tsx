@@ -7,8 +7,8 @@ import {
   useState,
   type ReactNode,
 } from 'react';
-import { AccessibilityInfo } from 'react-native';
 import { ShownToast, type Toast } from '../components/overlays/ToastOverlay';
+import { speak } from '../services/screenReader';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 8000;
@@ -25,7 +25,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    AccessibilityInfo.announceForAccessibility(toast.title);
+    speak(toast.title);
     const timer = setTimeout(
       () => setToast(null),
       toast.onPress ? SHOWN_WITH_ACTION_MS : SHOWN_MS,
