@@ -1,9 +1,11 @@
 import { screen } from '@testing-library/react-native';
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'react-native';
+import { launchCamera } from 'react-native-image-picker';
 import { linesFor } from '../../server/test/support/client';
+import { ReportSheet } from '../src/components/job/ReportSheet';
 import { holdPhoto, keepPhotosNamedIn } from '../src/services/photoFile';
-import { open, post, server, tap } from './support/phone';
+import { gone, open, post, server, tap } from './support/phone';
 
 function mockShrunkPhoto() {
   const file = new File(Paths.cache, 'shrunk.jpg');
@@ -12,7 +14,9 @@ function mockShrunkPhoto() {
 }
 
 jest.mock('react-native-image-picker', () => ({
-  launchCamera: async () => ({ assets: [{ uri: 'file:///camera.jpg' }] }),
+  launchCamera: jest.fn(async () => ({
+    assets: [{ uri: 'file:///camera.jpg' }],
+  })),
 }));
 jest.mock('expo-image-manipulator', () => {
   const image = { saveAsync: async () => mockShrunkPhoto(), release() {} };
@@ -24,7 +28,7 @@ jest.mock('expo-image-manipulator', () => {
   };
 });
 
-test('an unsent photo outlives a killed app and an emptied cache', async () => {
+async function photographForReport() {
   const request = await post();
   const shop = await server.signUp({ balanceDop: 1000 });
   const quote = await shop.post('/quotes', {
@@ -35,6 +39,11 @@ test('an unsent photo outlives a killed app and an emptied cache', async () => {
   await open({ link: `quotes/${quote.id}`, as: shop });
   await tap(/^Reportar/);
   await tap('Tomar foto');
+  return quote;
+}
+
+test('an unsent photo outlives a killed app and an emptied cache', async () => {
+  const quote = await photographForReport();
   await screen.findByLabelText('Quitar la foto 1');
 
   for (const file of new Directory(Paths.cache).list()) file.delete();
@@ -43,6 +52,21 @@ test('an unsent photo outlives a killed app and an emptied cache', async () => {
   await screen.findByLabelText('Quitar la foto 1');
   const { uri } = screen.UNSAFE_getByType(Image).props.source;
   expect(await new File(uri).text()).toBe('a photo');
+});
+
+test('a sheet stays while the camera is over it, even if its job is cancelled', async () => {
+  let leaveCamera;
+  launchCamera.mockReturnValueOnce(
+    new Promise(resolve => (leaveCamera = resolve)),
+  );
+  const { requestId } = await photographForReport();
+  await server.customer.post(`/customer/requests/${requestId}/cancel`);
+  await gone('Calle Ejemplo 12, Piantini');
+  expect(screen.UNSAFE_getByType(ReportSheet).props.visible).toBe(true);
+
+  leaveCamera({ didCancel: true });
+  await tap('Cerrar');
+  await gone('Tomar foto');
 });
 
 test('a photo that no form holds is deleted', () => {

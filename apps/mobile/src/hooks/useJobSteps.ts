@@ -7,7 +7,7 @@ import {
   type ProviderQuote,
   type VisitWindow,
 } from '@cotiza/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useEffectEvent, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useToast } from '../context/ToastContext';
 import { quotesApi } from '../services/api/quotesApi';
@@ -48,17 +48,24 @@ export function useJobSteps(quote: ProviderQuote) {
       allows(EXTRA_MOVES.withdraw, extra.status),
   };
 
-  // A question closes once the quote has moved past it, here or anywhere else.
-  const isMoot = asked !== null && !can[asked];
-  useEffect(() => {
-    if (isMoot) setAsked(null);
-  }, [isMoot]);
-
   const announce = (title: string) => () => {
     setAsked(null);
     haptics.success();
     showToast({ title });
   };
+
+  const findings = useFindingsForm(quote, announce(t('event.visit_done')));
+  const report = useReportForm(quote, announce(t('problem.sent')));
+
+  // Told to close a sheet that is under the camera, iOS closes the camera, and the empty sheet blocks every touch.
+  const closeUnlessCovered = useEffectEvent(() => {
+    if (!findings.tray.isAdding && !report.tray.isAdding) setAsked(null);
+  });
+  // A question closes once the quote has moved past it, here or anywhere else.
+  const isMoot = asked !== null && !can[asked];
+  useEffect(() => {
+    if (isMoot) closeUnlessCovered();
+  }, [isMoot]);
 
   const actions = {
     withdraw: useQuoteAction(id, {
@@ -102,8 +109,8 @@ export function useJobSteps(quote: ProviderQuote) {
 
   return {
     ...actions,
-    findings: useFindingsForm(quote, announce(t('event.visit_done'))),
-    report: useReportForm(quote, announce(t('problem.sent'))),
+    findings,
+    report,
     can,
     asked,
     extra,
