@@ -51,7 +51,13 @@ export async function kill() {
 
 export async function open({ link, as } = {}) {
   await kill();
-  if (as) await tokenVault.write(as.token);
+  if (as) {
+    await tokenVault.write(as.token);
+    await AsyncStorage.setItem(
+      'cotiza/store/v1/notes/owner',
+      JSON.stringify(as.profile.id),
+    );
+  }
   Linking.getInitialURL.mockResolvedValue(link && `cotiza://app/${link}`);
   render(<App />);
 }

@@ -9,6 +9,7 @@ export function storageArea(prefix: string) {
     setItem: (key: string, value: string) =>
       AsyncStorage.setItem(prefix + key, value),
     removeItem: (key: string) => AsyncStorage.removeItem(prefix + key),
+    isEmpty: async () => (await ownKeys()).length === 0,
     async entries() {
       const entries = await AsyncStorage.multiGet(await ownKeys());
       return entries.flatMap(([key, value]): [string, string][] =>
