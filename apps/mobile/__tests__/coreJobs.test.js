@@ -1,6 +1,15 @@
 import { screen, waitFor } from '@testing-library/react-native';
-import { newPhone, REPAIR } from '../../server/test/support/client';
-import { open, post, see, send, server, tap, type } from './support/phone';
+import { REPAIR } from '../../server/test/support/client';
+import {
+  open,
+  post,
+  see,
+  send,
+  server,
+  signUp,
+  tap,
+  type,
+} from './support/phone';
 
 const onlyQuoteOn = async request => {
   const { items } = await server.customer.get(
@@ -18,7 +27,6 @@ test('a visitor sends a partial quote from the feed, signing up on the way', asy
       { name: 'Block de 6', quantity: 600, unit: 'unidades' },
     ],
   });
-  const phone = newPhone();
   await open();
   await tap(new RegExp(request.title));
   await tap('Cotizar');
@@ -30,12 +38,7 @@ test('a visitor sends a partial quote from the feed, signing up on the way', asy
   );
 
   await send();
-  await type('Nombre del negocio', 'Ferretería La Esquina');
-  await type('Teléfono celular', phone);
-  await tap('Enviar código');
-  await see(/Tu código es/);
-  const { code } = await server.anyone.get(`/demo/sms/${phone}`);
-  await type('Código de 6 dígitos', code);
+  await signUp();
 
   await see('Enviada');
   expect(await onlyQuoteOn(request)).toMatchObject({

@@ -18,6 +18,7 @@ import { DeviceEventEmitter, Linking, Modal, Platform } from 'react-native';
 import {
   connect,
   MATERIALS,
+  newPhone,
   PIANTINI,
 } from '../../../server/test/support/client';
 import { App } from '../../App';
@@ -95,6 +96,16 @@ export async function type(label, text) {
 export async function send() {
   await tap('Revisar y enviar');
   await tap('Enviar');
+}
+
+export async function signUp() {
+  const phone = newPhone();
+  await type('Nombre del negocio', 'Ferretería La Esquina');
+  await type('Teléfono celular', phone);
+  await tap('Enviar código');
+  await see(/Tu código es/);
+  const { code } = await server.anyone.get(`/demo/sms/${phone}`);
+  await type('Código de 6 dígitos', code);
 }
 
 export const emit = (event, payload) =>

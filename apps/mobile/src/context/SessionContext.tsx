@@ -51,7 +51,8 @@ export function SessionProvider({
   const begin = useCallback(
     async (signedIn: SignedIn) => {
       await Promise.all([
-        tokenVault.write(signedIn.token),
+        // The code is spent by now. With a broken keystore or a full disk, the session lasts while the app is open.
+        tokenVault.write(signedIn.token).catch(() => {}),
         forgetAccountData(),
       ]);
       authorise({ token: signedIn.token, onEnded: () => void end() });
