@@ -2,7 +2,7 @@ import Constants from 'expo-constants';
 
 const address = process.env.EXPO_PUBLIC_API_URL;
 
-// In development the server runs on the computer that serves the bundle.
+// Expo Go knows the computer that serves the bundle, and so the server. Any other build needs the address.
 const developmentHost =
   Constants.expoConfig?.hostUri?.split(':')[0] ?? 'localhost';
 const developmentPort = process.env.EXPO_PUBLIC_API_PORT ?? 3000;
