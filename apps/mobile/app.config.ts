@@ -1,5 +1,10 @@
 import type { ExpoConfig } from 'expo/config';
-import { withGradleProperties } from 'expo/config-plugins';
+import {
+  AndroidConfig,
+  withAndroidStyles,
+  withGradleProperties,
+  type ConfigPlugin,
+} from 'expo/config-plugins';
 
 const { GOOGLE_MAPS_API_KEY, WEB_BASE_PATH } = process.env as Record<
   string,
@@ -9,6 +14,7 @@ const { GOOGLE_MAPS_API_KEY, WEB_BASE_PATH } = process.env as Record<
 const APP_ID = 'com.cotiza.negocios';
 const BRAND_RED = '#e5383b';
 
+// Motion is never asked for, but expo-location links it in, and the App Store then demands its text.
 const PERMISSION_TEXTS = {
   es: {
     NSLocationWhenInUseUsageDescription:
@@ -17,6 +23,7 @@ const PERMISSION_TEXTS = {
       'Usamos la cámara para las fotos de una visita o de un problema que reportas.',
     NSPhotoLibraryUsageDescription:
       'Elige las fotos de una visita o de un problema que reportas.',
+    NSMotionUsageDescription: 'Cotiza no usa tus datos de movimiento.',
   },
   en: {
     NSLocationWhenInUseUsageDescription:
@@ -25,6 +32,7 @@ const PERMISSION_TEXTS = {
       'We use the camera for photos of a visit, or of a problem that you report.',
     NSPhotoLibraryUsageDescription:
       'Choose the photos of a visit, or of a problem that you report.',
+    NSMotionUsageDescription: 'Cotiza does not use your motion data.',
   },
 };
 
@@ -33,7 +41,6 @@ const config: ExpoConfig = {
   slug: 'cotiza',
   scheme: 'cotiza',
   orientation: 'portrait',
-  userInterfaceStyle: 'light',
   icon: './assets/icon.png',
   locales: {
     es: { ios: PERMISSION_TEXTS.es },
@@ -41,6 +48,7 @@ const config: ExpoConfig = {
   },
   ios: {
     bundleIdentifier: APP_ID,
+    userInterfaceStyle: 'light',
     config: { usesNonExemptEncryption: false },
     infoPlist: { CFBundleDevelopmentRegion: 'es', ...PERMISSION_TEXTS.es },
   },
@@ -59,6 +67,13 @@ const config: ExpoConfig = {
       'WRITE_EXTERNAL_STORAGE',
       'SYSTEM_ALERT_WINDOW',
       'ACCESS_WIFI_STATE',
+      // From androidx.biometric, under expo-secure-store.
+      'USE_BIOMETRIC',
+      'USE_FINGERPRINT',
+      // From androidx.work, under react-native-maps.
+      'WAKE_LOCK',
+      'RECEIVE_BOOT_COMPLETED',
+      'FOREGROUND_SERVICE',
     ].map(name => `android.permission.${name}`),
   },
   web: {
@@ -73,7 +88,6 @@ const config: ExpoConfig = {
       {
         locationAlwaysAndWhenInUsePermission: false,
         locationAlwaysPermission: false,
-        motionUsagePermission: false,
       },
     ],
     ['expo-secure-store', { faceIDPermission: false }],
@@ -92,12 +106,32 @@ const config: ExpoConfig = {
   extra: { hasGoogleMapsKey: Boolean(GOOGLE_MAPS_API_KEY) },
 };
 
-// AsyncStorage's own limit on Android is 6 MB, which a busy month of quotes would fill.
-export default withGradleProperties(config, gradle => {
-  const key = 'AsyncStorage_db_size_in_MB';
-  gradle.modResults = [
-    ...gradle.modResults.filter(line => !('key' in line) || line.key !== key),
-    { type: 'property', key, value: '50' },
-  ];
-  return gradle;
-});
+/** AsyncStorage's own limit on Android is 6 MB, which a busy month of quotes would fill. */
+const withLargerStorage: ConfigPlugin = app =>
+  withGradleProperties(app, gradle => {
+    const key = 'AsyncStorage_db_size_in_MB';
+    gradle.modResults = [
+      ...gradle.modResults.filter(line => !('key' in line) || line.key !== key),
+      { type: 'property', key, value: '50' },
+    ];
+    return gradle;
+  });
+
+/** Expo's theme follows Android's dark mode, which puts a pale caret in white fields and a dark window behind them. */
+const withLightTheme: ConfigPlugin = app =>
+  withAndroidStyles(app, styles => {
+    const { assignStylesValue, getAppThemeGroup, getStyleParent } =
+      AndroidConfig.Styles;
+    const parent = getAppThemeGroup();
+    for (const [name, value] of Object.entries({
+      colorAccent: BRAND_RED,
+      // Some phones invert a light app's colours unless told not to.
+      'android:forceDarkAllowed': 'false',
+    }))
+      assignStylesValue(styles.modResults, { add: true, parent, name, value });
+    const theme = getStyleParent(styles.modResults, parent);
+    if (theme) theme.$.parent = 'Theme.AppCompat.Light.NoActionBar';
+    return styles;
+  });
+
+export default withLightTheme(withLargerStorage(config));
