@@ -12,8 +12,9 @@ config.transformer.getTransformOptions = async () => ({
 });
 
 config.resolver.resolveRequest = (context, name, platform) => {
+  const isForPhone = platform === 'ios' || platform === 'android';
   // Only the resolver is told what kind of build this is on every run, cached or not.
-  if (!context.dev && platform !== 'web' && !/^https:\/\/\S+$/.test(serverUrl))
+  if (!context.dev && isForPhone && !/^https:\/\/\S+$/.test(serverUrl))
     throw new Error(
       `A release build needs EXPO_PUBLIC_API_URL set to the server's https:// address, and it is "${serverUrl}".`,
     );
