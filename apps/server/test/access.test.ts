@@ -82,6 +82,7 @@ test('answers carry security headers and let no other origin read them', async (
     );
     expect(headers.get('access-control-allow-origin')).toBeNull();
     expect(headers.get('x-content-type-options')).toBe('nosniff');
+    expect(headers.get('cache-control')).toBe('no-store');
     expect(headers.get('content-security-policy')).toContain(
       "frame-ancestors 'self'",
     );

@@ -85,6 +85,8 @@ export async function buildApp(services: Services) {
 
   app.addHook('onRequest', (request, reply, done) => {
     reply.header('x-request-id', request.id);
+    // A phone's HTTP cache would keep customers' contacts on its disk after sign-out.
+    reply.header('cache-control', 'no-store');
     setSecurityHeaders(request.raw, reply.raw, () => done());
   });
   await gzipAnswers(app);
