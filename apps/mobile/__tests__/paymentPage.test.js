@@ -8,7 +8,10 @@ const view = () => screen.UNSAFE_getByType('WebView');
 
 test.each([
   [GATEWAY, { url: GATEWAY }, true],
-  [GATEWAY, { url: 'https://bank.example/3ds' }, true],
+  ['https://Cards.example:443/pay/1', { url: GATEWAY }, true],
+  [GATEWAY, { url: 'https://cards.example.other.example/pay/1' }, false],
+  [GATEWAY, { url: 'https://bank.example/3ds' }, false],
+  [GATEWAY, { url: 'https://bank.example/3ds', isTopFrame: false }, true],
   [GATEWAY, { url: 'about:blank', isTopFrame: false }, true],
   [GATEWAY, { url: 'http://cards.example/pay/1' }, false],
   [GATEWAY, { url: 'intent://pay#Intent;scheme=https;end' }, false],

@@ -5,9 +5,10 @@ import { colors } from '../../theme';
 import { Failure } from '../../utils/failures';
 import { AwaitingView } from '../layout/LoadStates';
 
-const schemeOf = (url: string) => url.split(':')[0];
+// The web view reports addresses in their normal form, with no capitals in the host and no `:443`.
+const originOf = (url: string) => URL.canParse(url) && new URL(url).origin;
 
-/** The gateway's page, which may lead on to a bank's 3-D Secure check. Whatever it shows proves nothing. */
+/** The gateway's page, which may not lead anywhere outside its own origin. Whatever it shows proves nothing. */
 export function PaymentPage({ url, label }: { url: string; label: string }) {
   // A new view, because one whose process has died cannot be reloaded, and a reload would post the card again.
   const [opening, setOpening] = useState(0);
@@ -23,10 +24,9 @@ export function PaymentPage({ url, label }: { url: string; label: string }) {
       aria-label={label}
       // An address outside this list would be handed to the phone's browser instead of being refused.
       originWhitelist={['*']}
-      // iOS also asks about the page's frames, which may be blank. Only a demo's page starts on http.
+      // iOS also asks about the page's own frames, such as a bank's 3-D Secure check.
       onShouldStartLoadWithRequest={request =>
-        request.isTopFrame === false ||
-        ['https', schemeOf(url)].includes(schemeOf(request.url))
+        request.isTopFrame === false || originOf(request.url) === originOf(url)
       }
       // A phone short of memory ends the page while its owner reads the bank's SMS.
       onRenderProcessGone={reopen}
