@@ -63,6 +63,16 @@ test("a visit's photo is for the two parties and operations, and a report's is n
   ]);
 });
 
+test("a request's photo may be cached, and a provider's may not", async () => {
+  const provider = await server.signUp();
+  const cachingOf = async url =>
+    (await provider.attempt('GET', url)).headers.get('cache-control');
+  expect([
+    await cachingOf(await uploadPhoto(server.customer, '/customer/photos')),
+    await cachingOf(await uploadPhoto(provider)),
+  ]).toEqual(['public, max-age=31536000, immutable', 'no-store']);
+});
+
 test("only one's own uploads can be attached, six at most", async () => {
   const deal = await server.wonDiagnosis();
   const [own, foreign] = [

@@ -72,14 +72,8 @@ export function photoRoutes({ anyone, provider, customer, services }: Api) {
       const photo = await findPhoto(services.db, params.id);
       if (photo.providerId)
         checkAccess(await identifyCaller(services, request), photo);
-      reply
-        .type('image/jpeg')
-        .header(
-          'cache-control',
-          photo.providerId
-            ? 'private, no-store'
-            : 'public, max-age=31536000, immutable',
-        );
+      else reply.header('cache-control', 'public, max-age=31536000, immutable');
+      reply.type('image/jpeg');
       return photo.jpeg;
     },
   );
