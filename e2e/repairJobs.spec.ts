@@ -225,3 +225,27 @@ test('a quote starts from an earlier one, and a time that clashes is pointed out
   await app.send();
   await expect(app.card(request.title)).toContainText('RD$4,000.00');
 });
+
+test('the confirmation names the warranty, the days and a credited visit fee', async ({
+  app,
+  job,
+  post,
+}) => {
+  const request = await post({ siteVisit: true }, REPAIR);
+  await app.open(`requests/${request.id}/quote`);
+  await app.price(LABOUR).fill('500');
+  await app.button('Revisar y enviar').click();
+  await expect(app.sheet).toContainText('Garantía de 30 días');
+  await job.confirm('Editar');
+
+  await app.field('Costo de la visita').fill('300');
+  await app.checkbox('Se descuenta si hace la reparación').click();
+  await app.button('Días de trabajo: más').click();
+  for (let step = 0; step < 3; step++)
+    await app.button('Garantía: menos').click();
+  await app.button('Revisar y enviar').click();
+  await expect(app.sheet).toContainText(
+    'Su costo se descuenta de la reparación',
+  );
+  await expect(app.sheet).toContainText('Trabajo de 1 día · Sin garantía');
+});

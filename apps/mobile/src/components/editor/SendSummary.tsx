@@ -2,6 +2,7 @@ import {
   DEFAULTS,
   formatDop,
   isShort,
+  isWork,
   pairLines,
   POLICY,
   toCentavos,
@@ -116,6 +117,9 @@ function Breakdown({ draft }: Pick<Props, 'draft'>) {
           text={joinFacts(
             t(`visitTimes.${input.visit.place}`),
             input.visit.windows.map(writeWindow).join('; '),
+            input.visit.feeCredited &&
+              Boolean(input.visitFeeDop) &&
+              t('visit.feeCredited'),
           )}
         />
       )}
@@ -126,6 +130,22 @@ function Breakdown({ draft }: Pick<Props, 'draft'>) {
         />
       )}
     </Column>
+  );
+}
+
+/** A job has a warranty unless it is taken off, at the foot of the editor where few scroll. */
+function Promises({ draft: { estDays, warrantyDays } }: Pick<Props, 'draft'>) {
+  const { t } = useTranslation();
+  const lasting = (count: number) => ({ days: t('common.days', { count }) });
+  return (
+    <AppText variant="label" color="inkSoft">
+      {joinFacts(
+        estDays ? t('send.workDays', lasting(estDays)) : null,
+        warrantyDays
+          ? t('send.warranty', lasting(warrantyDays))
+          : t('send.noWarranty'),
+      )}
+    </AppText>
   );
 }
 
@@ -154,6 +174,7 @@ export function SendSummary({ draft, quote }: Props) {
     <>
       <Doubts draft={draft} />
       <Breakdown draft={draft} />
+      {isWork(request.kind) && !draft.extraFor && <Promises draft={draft} />}
       <Divider />
       <AmountLine
         isTotal
