@@ -23,6 +23,10 @@ test('with the fee not credited, an extra of 12,000 makes a job of 12,800 and a 
   });
   await app.openAs(shop, `quotes/${quote.id}`);
   await app.button('Proponer').click();
+  await app.button('Revisar y enviar').click();
+  await expect(app.page.getByRole('alert')).toHaveText(
+    'Qué hay que hacer: Falta este dato.',
+  );
   await app.field('Qué hay que hacer').fill('Discos nuevos');
   await app.price('mano de obra').fill('12000');
   await app.button('Volver').click();

@@ -67,11 +67,11 @@ test('a blank row is never zero: Send offers to jump to it or mark it not in sto
   await app.button('Revisar y enviar').click();
   await expect(app.sheet).toContainText('Falta 1 artículo');
   await app.inspect('unanswered');
-  await app.button('Ir al primero').click();
+  await app.button('Poner precio').click();
   await expect(app.price('Arena lavada')).toBeFocused();
 
   await app.button('Revisar y enviar').click();
-  await app.button('No los tengo').click();
+  await app.button('No lo tengo').click();
   await expect(app.sheet).toContainText('No disponible: Arena lavada');
   await app.button('Enviar').click();
   await expect(app.card(request.title)).toContainText('Parcial');

@@ -106,13 +106,14 @@ export function SignInScreen({ navigation, route }: ScreenProps<'SignIn'>) {
             onChange={typeCode}
             onResend={() => requestCode.mutate(awaited.phone)}
             onChangePhone={changePhone}
-          />
-          {isCodeSpent && !requestCode.error ? (
-            <Callout tone="error" text={t('auth.codeSpent')} />
-          ) : (
-            <FailureCallout error={requestCode.error ?? verify.error} />
-          )}
-          {isFixingReferral && referralField}
+          >
+            {isCodeSpent && !requestCode.error ? (
+              <Callout tone="error" text={t('auth.codeSpent')} />
+            ) : (
+              <FailureCallout error={requestCode.error ?? verify.error} />
+            )}
+            {isFixingReferral && referralField}
+          </CodeStep>
         </ScrollBody>
       </ScreenFrame>
     );

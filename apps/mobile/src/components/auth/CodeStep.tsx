@@ -1,5 +1,5 @@
 import { formatPhone } from '@cotiza/domain';
-import { useEffect, useState } from 'react';
+import { useEffect, useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -15,6 +15,8 @@ interface Props {
   onChange: (code: string) => void;
   onResend: () => void;
   onChangePhone: () => void;
+  /** Why the code failed. It goes right under the boxes, clear of the keypad. */
+  children: ReactNode;
 }
 
 function useSecondsUntil(time: number) {
@@ -34,6 +36,7 @@ export function CodeStep({
   onChange,
   onResend,
   onChangePhone,
+  children,
 }: Props) {
   const { t } = useTranslation();
   const seconds = useSecondsUntil(resendAt);
@@ -43,6 +46,7 @@ export function CodeStep({
         {t('auth.codeSentTo', { phone: formatPhone(phone) })}
       </AppText>
       <CodeBoxes code={code} onChange={onChange} />
+      {children}
       <Row apart wrap>
         <ActionButton
           look="link"

@@ -49,19 +49,20 @@ export function SendSheet({
 
   if (firstUnanswered) {
     const blank = new Set(unanswered);
+    const count = blank.size;
     return (
       <BottomSheet
         visible={visible}
-        title={t('send.unansweredTitle', { count: unanswered.length })}
+        title={t('send.unansweredTitle', { count })}
         onClose={onClose}
         footer={
           <ButtonPair
             secondary={{
-              label: t('send.markAllOut'),
+              label: t('send.markAllOut', { count }),
               onPress: () => onMarkOut(unanswered),
             }}
             primary={{
-              label: t('send.jump'),
+              label: t('send.jump', { count }),
               onPress: () => onJump(firstUnanswered),
             }}
           />

@@ -7,6 +7,8 @@ import {
   type TypingProblem,
 } from '@cotiza/domain';
 import type { Pair } from '../bilingual';
+import { editor } from './editor';
+import { problem, visit } from './jobs';
 
 const OUR_FAULT: Pair = [
   'Algo falló de nuestro lado. Inténtalo otra vez.',
@@ -235,13 +237,13 @@ export const fieldName = {
   addedItems: ['Piezas', 'Parts'],
   labourTasks: ['Mano de obra', 'Labour'],
   note: ['Nota', 'Note'],
-  title: ['Título', 'Title'],
+  title: editor.extraTitle,
   visit: ['Visita', 'Visit'],
   estDays: ['Días de trabajo', 'Days of work'],
   warrantyDays: ['Garantía', 'Warranty'],
   deliveryFeeDop: ['Entrega', 'Delivery'],
   business: ['Tu negocio', 'Your business'],
-  findings: ['Lo que encontraste', 'Findings'],
-  text: ['Detalle', 'Details'],
+  findings: visit.findingsField,
+  text: problem.text,
   amountDop: ['Monto', 'Amount'],
 } as const satisfies Record<string, Pair>;
