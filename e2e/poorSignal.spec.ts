@@ -1,7 +1,7 @@
 import { newPhone, REPAIR } from '../apps/server/test/support/client';
 import { expect, test } from './support/fixtures';
 import { cameraPhoto, jobScreen } from './support/jobs';
-import { dropCalls, insist } from './support/poorSignal';
+import { dropCalls, holdCalls, insist } from './support/poorSignal';
 
 test("a repair shop's first job, on a signal that drops calls and loses replies, is sent once and charged once", async ({
   app,
@@ -116,5 +116,31 @@ test('a sent quote is under Sent even when the list cannot be fetched again', as
   await app.page.route(/\/quotes\?status=/, route => route.abort());
   await app.send();
   await expect(app.text('Sin conexión')).toBeVisible();
+  await expect(app.card(request.title)).toContainText('Enviada');
+});
+
+test('a read or a send that hangs says that the signal is slow, and still ends well', async ({
+  app,
+  page,
+  post,
+  shop,
+}) => {
+  const request = await post();
+  await page.clock.install();
+  const releaseRead = await holdCalls(page, `/requests/${request.id}`);
+  await app.openAs(shop, `requests/${request.id}/quote`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await page.clock.fastForward(5000);
+  await expect(app.text('La señal está lenta')).toBeVisible();
+  await app.inspect('loading');
+  releaseRead();
+
+  await app.price('Cemento gris').fill('450');
+  const releaseSend = await holdCalls(page, '/quotes');
+  await app.send();
+  await expect(app.button('Enviar')).toBeDisabled();
+  await page.clock.fastForward(5000);
+  await expect(app.button('Señal lenta…')).toBeDisabled();
+  releaseSend();
   await expect(app.card(request.title)).toContainText('Enviada');
 });

@@ -31,6 +31,17 @@ export async function dropCalls(page, { seed, spared = [] }) {
   });
 }
 
+/** Calls to this path hang until the function that it gives is called. */
+export async function holdCalls(page, path) {
+  let release;
+  const released = new Promise(resolve => (release = resolve));
+  await page.route(
+    url => url.pathname === path,
+    route => released.then(() => route.fallback()),
+  );
+  return release;
+}
+
 /** As a person would: waits for `outcome`, and presses `again` only while the screen says that the signal failed. */
 export function insist(app, outcome, again = 'Reintentar') {
   return expect(async () => {

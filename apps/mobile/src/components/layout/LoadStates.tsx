@@ -8,6 +8,7 @@ import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { Column } from '../ui/Flex';
+import { useIsSlow } from '../ui/useIsSlow';
 import { EmptyView } from './EmptyView';
 
 export interface Loadable {
@@ -15,20 +16,22 @@ export interface Loadable {
   refetch: () => Promise<unknown>;
 }
 
-export function LoadingView({ text }: { text?: string }) {
+/** At the foot of a list it is drawn long before its page is asked for. */
+export function LoadingView({ isFetching = true }: { isFetching?: boolean }) {
   const { t } = useTranslation();
+  const isSlow = useIsSlow(isFetching);
   return (
     <Column style={sheet.loading}>
       <ActivityIndicator
         size="large"
         color={colors.brand}
-        aria-label={text ?? t('common.loading')}
+        aria-label={t('common.loading')}
       />
-      {text ? (
+      {isSlow && (
         <AppText color="inkSoft" centered>
-          {text}
+          {t('common.stillLoading')}
         </AppText>
-      ) : null}
+      )}
     </Column>
   );
 }

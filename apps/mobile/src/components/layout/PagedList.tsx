@@ -59,7 +59,9 @@ export function PagedList<Item extends { id: string }>({
         source.items ? empty : <AwaitingView source={source} />
       }
       ListFooterComponent={
-        source.hasMore && !source.error ? <LoadingView /> : null
+        source.hasMore && !source.error ? (
+          <LoadingView isFetching={source.isFetching} />
+        ) : null
       }
       onEndReached={source.loadMore}
       // New rows come in at the top, where they should be seen.

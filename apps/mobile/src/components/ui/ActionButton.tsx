@@ -1,8 +1,10 @@
+import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
 import { colors, radii, space, TOUCH_SIZE } from '../../theme';
 import { AppText } from './AppText';
 import { Glyph, type GlyphName } from './Glyph';
 import { Touchable } from './Touchable';
+import { useIsSlow } from './useIsSlow';
 
 export interface ButtonAction {
   label: string;
@@ -28,6 +30,10 @@ export function ActionButton({
   look = 'solid',
   spokenLabel,
 }: Props) {
+  const { t } = useTranslation();
+  // The lesser buttons also wait for the GPS and the camera, which are not the signal's fault.
+  const isSlow = useIsSlow(look === 'solid' && Boolean(busy));
+  const shownLabel = isSlow ? t('common.slowSignal') : label;
   // A link also sits on grey and on tints, where `red` falls short of 4.5:1.
   const color =
     look === 'solid' ? 'onColor' : look === 'link' ? 'redDeep' : 'red';
@@ -37,7 +43,7 @@ export function ActionButton({
       onPress={onPress}
       disabled={disabled || busy}
       aria-busy={busy}
-      aria-label={spokenLabel ?? label}
+      aria-label={spokenLabel ?? shownLabel}
       style={[sheet.button, isLarge && sheet.large, sheet[look]]}
     >
       {busy ? (
@@ -53,7 +59,7 @@ export function ActionButton({
         maxFontSizeMultiplier={isLarge ? 1.5 : undefined}
         style={isLarge && sheet.capitals}
       >
-        {label}
+        {shownLabel}
       </AppText>
     </Touchable>
   );

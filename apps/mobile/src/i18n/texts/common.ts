@@ -10,6 +10,11 @@ export const common = {
   remove: ['Quitar', 'Remove'],
   retry: ['Reintentar', 'Retry'],
   loading: ['Cargando…', 'Loading…'],
+  slowSignal: ['Señal lenta…', 'Slow signal…'],
+  stillLoading: [
+    'La señal está lenta. Seguimos intentando.',
+    'The signal is slow. Still trying.',
+  ],
   loadFailed: ['No se pudo cargar', 'Could not load'],
   offline: [
     'Sin conexión. Ves lo último que se guardó.',
