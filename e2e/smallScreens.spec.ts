@@ -30,19 +30,19 @@ function findMisfits() {
   );
 }
 
-/** Runs in the page. Split over two lines, an amount reads as another amount. */
-function findSplitAmounts() {
+/** Runs in the page: words and amounts that are split over two lines. */
+function findSplitWords() {
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const split = [];
   while (texts.nextNode()) {
     const text = texts.currentNode;
-    for (const { 0: amount, index } of text.data.matchAll(
-      /RD\$[\d,]+\.\d\d/g,
+    for (const { 0: word, index } of text.data.matchAll(
+      /RD\$[\d,]+\.\d\d|\p{L}+/gu,
     )) {
       const range = new Range();
       range.setStart(text, index);
-      range.setEnd(text, index + amount.length);
-      if (range.getClientRects().length > 1) split.push(amount);
+      range.setEnd(text, index + word.length);
+      if (range.getClientRects().length > 1) split.push(word);
     }
   }
   return split;
@@ -80,7 +80,7 @@ async function expectScreensToFit(app, server) {
     await expect.soft
       .poll(() => app.page.evaluate(findMisfits), { message: screen })
       .toEqual([]);
-    expect.soft(await app.page.evaluate(findSplitAmounts), screen).toEqual([]);
+    expect.soft(await app.page.evaluate(findSplitWords), screen).toEqual([]);
   }
 
   await app.openAs(shop, 'profile');
@@ -122,6 +122,23 @@ test('they also fit with text at 200%', async ({ app, server }) => {
   await scaleText(app.page, 2);
   await expectScreensToFit(app, server);
   await expect(app.text('Your balance goes to')).toHaveCSS('font-size', '28px');
+});
+
+test('with text at 200%, a pinned error leaves half the screen to the list', async ({
+  app,
+  page,
+  post,
+}) => {
+  await scaleText(page, 2);
+  await app.open(`requests/${(await post()).id}/quote`);
+  await app.price('Cemento gris').fill('1.500');
+  await app.button('Revisar y enviar').click();
+  await expect(app.text('Hay un precio que no entendemos')).toBeVisible();
+  const list = await page.getByRole('main').boundingBox();
+  expect(list.height).toBeGreaterThan(300);
+  const row = await page.getByTestId('price-row').boundingBox();
+  const more = await app.button('Más opciones de Cemento gris').boundingBox();
+  expect(more.x + more.width).toBeLessThanOrEqual(row.x + row.width);
 });
 
 test('a long task name wraps in its field', async ({ app, post }) => {

@@ -4,6 +4,8 @@ function growTexts(scale) {
     const key = Object.keys(element).find(key =>
       key.startsWith('__reactFiber'),
     );
+    // The photo picker adds an input that is not React's.
+    if (!key) return 1;
     let fiber = element[key].return;
     for (; typeof fiber.type !== 'string'; fiber = fiber.return) {
       const { allowFontScaling, maxFontSizeMultiplier } = fiber.memoizedProps;

@@ -38,12 +38,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
       <>
         <StaleBanner source={wallet} />
         <Row>
-          <AppText
-            variant="detail"
-            color="inkSoft"
-            fill
-            maxFontSizeMultiplier={1.4}
-          >
+          <AppText variant="detail" color="inkSoft" fill>
             {t('topUp.waiting', { amount })}
           </AppText>
           <ActionButton

@@ -19,6 +19,9 @@ export const column: ViewStyle = {
 };
 const atTextSize = (width: number) => width * PixelRatio.getFontScale();
 
+/** Words then need the room that ornaments beside them take. */
+export const isTextLarge = () => PixelRatio.getFontScale() > 1.4;
+
 /** Text in a row that wraps: with less than this width left to it, its neighbour goes to the next line. */
 export const roomForText = (width: number) => ({
   flexGrow: 1,

@@ -1,7 +1,7 @@
 import { formatPhone, type ProviderProfile } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
-import { colors } from '../../theme';
+import { colors, isTextLarge } from '../../theme';
 import { joinFacts } from '../../utils/wording';
 import { AppText } from '../ui/AppText';
 import { Chip } from '../ui/Chip';
@@ -30,11 +30,13 @@ export function BusinessCard({ profile }: { profile: ProviderProfile }) {
   return (
     <Panel look="card">
       <Row gap="md">
-        <View style={sheet.avatar} aria-hidden>
-          <AppText variant="total" color="onColor" allowFontScaling={false}>
-            {initialsOf(businessName)}
-          </AppText>
-        </View>
+        {!isTextLarge() && (
+          <View style={sheet.avatar} aria-hidden>
+            <AppText variant="total" color="onColor" allowFontScaling={false}>
+              {initialsOf(businessName)}
+            </AppText>
+          </View>
+        )}
         <Column fill gap="none">
           <AppText variant="headline">{businessName}</AppText>
           <AppText variant="detail" color="inkFaint">

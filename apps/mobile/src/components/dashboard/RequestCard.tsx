@@ -1,6 +1,7 @@
 import type { GeoPoint, PostedRequest } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
+import { isTextLarge } from '../../theme';
 import { writeAge, writeDay } from '../../utils/dates';
 import { joinFacts, writeDistance, writeVehicle } from '../../utils/wording';
 import { AppText } from '../ui/AppText';
@@ -32,7 +33,7 @@ export function RequestCard({ request, from, now, progress, onPress }: Props) {
   return (
     <Panel look={onPress ? 'card' : 'summary'} onPress={onPress}>
       <Row gap="md" top>
-        <KindTile request={request} />
+        {!isTextLarge() && <KindTile request={request} />}
         <Column fill gap="none">
           <Row apart wrap gap="xs">
             <AppText variant="strong" color="inkSoft">

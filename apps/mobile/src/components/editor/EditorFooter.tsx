@@ -46,7 +46,7 @@ export function EditorFooter({
           aria-live="polite"
           accessibilityLabel={`${t('common.total')} ${formatCentavos(total)}`}
           role="status"
-          maxFontSizeMultiplier={1.4}
+
           style={sheet.total}
         >
           {formatCentavos(total)}

@@ -14,6 +14,7 @@ import { readDraft } from '../../utils/drafts/reading';
 import { AppText } from '../ui/AppText';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import { Column, Row } from '../ui/Flex';
+import { Pinned } from '../ui/Pinned';
 import { SearchBox } from '../ui/SearchBox';
 import { EditorIntro } from './EditorIntro';
 import { FillBanner } from './FillBanner';
@@ -119,18 +120,20 @@ export function EditorList() {
   return (
     <>
       {items.length >= SEARCHABLE_FROM && (
-        <Row wrap style={sheet.narrowing}>
-          <SearchBox
-            label={t('editor.search')}
-            value={search}
-            onChange={setSearch}
-          />
-          <ChoiceChip
-            label={t('editor.unansweredOnly')}
-            chosen={isUnansweredOnly}
-            onPress={toggleUnanswered}
-          />
-        </Row>
+        <Pinned>
+          <Row wrap style={sheet.narrowing}>
+            <SearchBox
+              label={t('editor.search')}
+              value={search}
+              onChange={setSearch}
+            />
+            <ChoiceChip
+              label={t('editor.unansweredOnly')}
+              chosen={isUnansweredOnly}
+              onPress={toggleUnanswered}
+            />
+          </Row>
+        </Pinned>
       )}
       <FlashList
         ref={list}

@@ -9,6 +9,7 @@ import {
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, column, space } from '../../theme';
 import { ToastOverlay } from '../overlays/ToastOverlay';
+import { Pinned } from '../ui/Pinned';
 import { useBottomInset } from './useBottomInset';
 
 interface Props {
@@ -34,15 +35,21 @@ export function ScreenFrame({ head, footer, plain, children }: Props) {
       style={[sheet.screen, plain && sheet.white]}
     >
       <View style={[sheet.white, { paddingTop: insets.top }]}>
-        <View style={column}>{head}</View>
+        <View style={column}>
+          <Pinned>{head}</Pinned>
+        </View>
       </View>
       <View role="main" style={[sheet.body, column]}>
         {children}
-        <ToastOverlay bottomInset={footer ? 0 : bottomInset} />
+        <Pinned>
+          <ToastOverlay bottomInset={footer ? 0 : bottomInset} />
+        </Pinned>
       </View>
       {footer ? (
         <View style={[sheet.footer, { paddingBottom: footerPadding }]}>
-          <View style={[sheet.footerContent, column]}>{footer}</View>
+          <View style={[sheet.footerContent, column]}>
+            <Pinned>{footer}</Pinned>
+          </View>
         </View>
       ) : null}
     </KeyboardAvoidingView>

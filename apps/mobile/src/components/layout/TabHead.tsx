@@ -16,12 +16,7 @@ export function TabHead({ title, action, children }: Props) {
   return (
     <Column gap="xs" style={sheet.head}>
       <Row style={sheet.titleRow}>
-        <AppText
-          variant="title"
-          role="heading"
-          fill
-          maxFontSizeMultiplier={1.4}
-        >
+        <AppText variant="title" role="heading" fill>
           {title}
         </AppText>
         {action}

@@ -36,14 +36,7 @@ export function TopBar({ title, onBack, children }: Props) {
         label={t('common.back')}
         onPress={onBack ?? (() => navigation.goBack())}
       />
-      <AppText
-        variant="barTitle"
-        color="red"
-        role="heading"
-        fill
-        centered
-        maxFontSizeMultiplier={1.4}
-      >
+      <AppText variant="barTitle" color="red" role="heading" fill centered>
         {title}
       </AppText>
       <View style={sheet.side}>{children}</View>

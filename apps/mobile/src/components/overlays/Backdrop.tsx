@@ -7,6 +7,7 @@ import {
   useWindowDimensions,
 } from 'react-native';
 import Modal from 'react-native-modal';
+import { Unpinned } from '../ui/Pinned';
 
 interface Props {
   visible: boolean;
@@ -88,7 +89,7 @@ export function Backdrop({
           { justifyContent: isSheet ? 'flex-end' : 'center' },
         ]}
       >
-        {children}
+        <Unpinned>{children}</Unpinned>
       </KeyboardAvoidingView>
     </Modal>
   );

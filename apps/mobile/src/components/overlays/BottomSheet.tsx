@@ -6,6 +6,7 @@ import { colors, column, radii, space } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 import { GlyphButton } from '../ui/GlyphButton';
+import { Pinned } from '../ui/Pinned';
 import { Backdrop } from './Backdrop';
 import { DraggableSheet } from './DraggableSheet';
 
@@ -45,7 +46,7 @@ export function BottomSheet({
     >
       <DraggableSheet
         grip={
-          <>
+          <Pinned>
             <View style={sheet.handle} />
             <Row style={sheet.head}>
               <AppText
@@ -64,7 +65,7 @@ export function BottomSheet({
                 onPress={onClose}
               />
             </Row>
-          </>
+          </Pinned>
         }
         onClose={onClose}
         style={[
@@ -83,7 +84,11 @@ export function BottomSheet({
         >
           {children}
         </ScrollView>
-        {footer ? <Column style={sheet.footer}>{footer}</Column> : null}
+        {footer ? (
+          <Column style={sheet.footer}>
+            <Pinned>{footer}</Pinned>
+          </Column>
+        ) : null}
       </DraggableSheet>
     </Backdrop>
   );

@@ -6,6 +6,7 @@ import { AppText } from '../ui/AppText';
 import { ButtonPair } from '../ui/ButtonPair';
 import { FailureCallout } from '../ui/Callout';
 import { Glyph, type GlyphName } from '../ui/Glyph';
+import { Pinned } from '../ui/Pinned';
 import { Backdrop } from './Backdrop';
 
 interface Props {
@@ -44,11 +45,15 @@ export function ConfirmDialog({
           </AppText>
         </ScrollView>
         <View style={sheet.foot}>
-          <FailureCallout error={error} />
-          <ButtonPair
-            secondary={{ label: t('common.cancel'), onPress: onClose }}
-            primary={error ? { ...confirm, label: t('common.retry') } : confirm}
-          />
+          <Pinned>
+            <FailureCallout error={error} />
+            <ButtonPair
+              secondary={{ label: t('common.cancel'), onPress: onClose }}
+              primary={
+                error ? { ...confirm, label: t('common.retry') } : confirm
+              }
+            />
+          </Pinned>
         </View>
       </View>
     </Backdrop>

@@ -55,8 +55,7 @@ export function ActionButton({
         variant="strong"
         color={color}
         centered
-        // Pinned buttons that stack would leave little of the screen.
-        maxFontSizeMultiplier={isLarge ? 1.5 : undefined}
+
         style={isLarge && sheet.capitals}
       >
         {shownLabel}

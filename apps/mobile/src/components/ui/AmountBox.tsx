@@ -25,6 +25,8 @@ interface Props {
 
 const BASE_WIDTH = 104;
 const CHARACTER_WIDTH = 9.6;
+/** Any larger, and a small phone cuts off a price of six figures. */
+const MOST_GROWTH = 1.7;
 
 /** A box for pesos. Out of focus it shows the amount as it was understood, `1,200.00` for `1200`. */
 export function AmountBox({
@@ -72,6 +74,7 @@ export function AmountBox({
       blurOnSubmit={!onNext}
       autoComplete="off"
       maxLength={40}
+      maxFontSizeMultiplier={MOST_GROWTH}
       placeholder="RD$"
       placeholderTextColor={colors.inkFaint}
       style={[
@@ -81,7 +84,7 @@ export function AmountBox({
             Math.max(
               BASE_WIDTH,
               Math.min(shown.length, 14) * CHARACTER_WIDTH + space.lg,
-            ) * fontScale,
+            ) * Math.min(fontScale, MOST_GROWTH),
         },
         (focused || isWrong) && sheet.marked,
       ]}
@@ -93,6 +96,7 @@ const sheet = StyleSheet.create({
   box: {
     ...typography.amountInput,
     minHeight: TOUCH_SIZE,
+    minWidth: TOUCH_SIZE,
     flexShrink: 1,
     paddingHorizontal: space.sm,
     paddingVertical: 0,

@@ -5,6 +5,7 @@ import {
   type ColorName,
   type TextVariant,
 } from '../../theme';
+import { usePinnedGrowth } from './Pinned';
 
 interface Props extends TextProps {
   variant?: TextVariant;
@@ -29,13 +30,14 @@ export function AppText({
   style,
   ...props
 }: Props) {
+  const mostGrowth = usePinnedGrowth() ?? MOST_GROWTH[variant];
   return (
     <Text
       // On a phone, Text ignores `aria-live`.
       accessibilityLiveRegion={
         props['aria-live'] === 'polite' ? 'polite' : undefined
       }
-      maxFontSizeMultiplier={MOST_GROWTH[variant]}
+      maxFontSizeMultiplier={mostGrowth}
       {...props}
       style={[
         typography[variant],

@@ -1,3 +1,4 @@
+import { isTextLarge } from '../../theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { Glyph, type GlyphName } from './Glyph';
@@ -14,7 +15,7 @@ export function LinkPanel({ icon, title, detail, onPress }: Props) {
   return (
     <Panel onPress={onPress}>
       <Row gap="md">
-        <Glyph name={icon} size={24} color="brand" />
+        {!isTextLarge() && <Glyph name={icon} size={24} color="brand" />}
         <Column fill gap="none">
           <AppText variant="strong">{title}</AppText>
           {detail ? (

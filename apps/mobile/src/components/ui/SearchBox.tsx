@@ -3,6 +3,7 @@ import { StyleSheet, TextInput } from 'react-native';
 import { colors, radii, space, TOUCH_SIZE, typography } from '../../theme';
 import { Row } from './Flex';
 import { Glyph } from './Glyph';
+import { usePinnedGrowth } from './Pinned';
 
 interface Props {
   label: string;
@@ -12,6 +13,7 @@ interface Props {
 
 export function SearchBox({ label, value, onChange }: Props) {
   const { t } = useTranslation();
+  const mostGrowth = usePinnedGrowth();
   return (
     <Row style={sheet.box}>
       <Glyph name="magnify" size={20} color="inkFaint" />
@@ -24,6 +26,7 @@ export function SearchBox({ label, value, onChange }: Props) {
         onChangeText={onChange}
         autoCorrect={false}
         returnKeyType="search"
+        maxFontSizeMultiplier={mostGrowth}
         style={sheet.input}
       />
     </Row>

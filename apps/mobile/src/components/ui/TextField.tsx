@@ -3,6 +3,7 @@ import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 import {
   colors,
   growsWithText,
+  isTextLarge,
   noFocusRing,
   radii,
   space,
@@ -32,7 +33,8 @@ export function TextField({
 }: Props) {
   const [focused, setFocused] = useState(false);
   const markFocused = () => setFocused(true);
-  const floats = focused || input.value !== '';
+  // Resting in the field, a large label would be cut off.
+  const floats = focused || input.value !== '' || isTextLarge();
   return (
     <Column gap="xs" style={sheet.field}>
       <TextInput
