@@ -141,17 +141,29 @@ test('with text at 200%, a pinned error leaves half the screen to the list', asy
   expect(more.x + more.width).toBeLessThanOrEqual(row.x + row.width);
 });
 
-test('a long task name wraps in its field', async ({ app, post }) => {
-  await app.open(`requests/${(await post({}, REPAIR)).id}/quote`);
-  const task = app.field('Tarea 1');
-  await task.fill('Desmontar e inspeccionar el tren delantero\ncompleto');
-  await expect(task).toHaveValue(
-    'Desmontar e inspeccionar el tren delantero completo',
-  );
-  expect(
-    await task.evaluate(box => [
+test('long names wrap in their fields', async ({ app, job, post }) => {
+  async function expectToWrap(label) {
+    const field = app.field(label);
+    await field.fill('Desabolladura y Pintura\nHermanos Gómez');
+    await expect(field).toHaveValue('Desabolladura y Pintura Hermanos Gómez');
+    const hidden = await field.evaluate(box => [
       box.scrollWidth - box.clientWidth,
       box.scrollHeight - box.clientHeight,
-    ]),
-  ).toEqual([0, 0]);
+    ]);
+    expect(hidden, label).toEqual([0, 0]);
+  }
+
+  await app.open(`requests/${(await post({}, REPAIR)).id}/quote`);
+  await expectToWrap('Tarea 1');
+  await app.price('mano de obra').fill('500');
+  await app.button('Agregar pieza o material').click();
+  await expectToWrap('Pieza o material');
+  await app.field('Precio por unidad').fill('900');
+  await app.inspect('add-part');
+  await job.confirm('Agregar');
+  await app.card('Más opciones de').click();
+  await expectToWrap('Marca (opcional)');
+  await job.confirm('Listo');
+  await app.send();
+  await expectToWrap('Nombre del negocio');
 });

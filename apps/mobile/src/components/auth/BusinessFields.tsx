@@ -16,6 +16,7 @@ import { FieldError } from '../ui/FieldError';
 import { Row } from '../ui/Flex';
 import { SpecialtyChoices } from '../ui/SpecialtyChoices';
 import { TextField } from '../ui/TextField';
+import { wrappingLine } from '../ui/wrappingLine';
 import { CategoryTiles } from './CategoryTiles';
 
 interface Props {
@@ -59,7 +60,7 @@ export function BusinessFields({ control, locating, children }: Props) {
         ref={name.ref}
         label={t('auth.businessName')}
         value={name.value}
-        onChangeText={name.onChange}
+        {...wrappingLine(name.onChange)}
         maxLength={LIMITS.businessNameLength}
         autoCapitalize="words"
         error={

@@ -45,9 +45,6 @@ export function ContactPanel({
         <Column gap="none" style={roomForText(150)}>
           <AppText variant="strong">{name}</AppText>
           <AppText selectable>{formatPhone(phone)}</AppText>
-          <AppText variant="detail" color="inkFaint" selectable>
-            {address}
-          </AppText>
         </Column>
         <Row>
           <CallButton contact={contact} />
@@ -59,6 +56,7 @@ export function ContactPanel({
           />
         </Row>
       </Row>
+      <AppText selectable>{address}</AppText>
       {way && (
         <Row>
           <Chip icon={WAY_GLYPHS[way]} label={t(`job.chosen.${way}`)} />

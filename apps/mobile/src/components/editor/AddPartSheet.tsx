@@ -24,6 +24,7 @@ import { Column, Row } from '../ui/Flex';
 import { Panel } from '../ui/Panel';
 import { TextField } from '../ui/TextField';
 import { TypingHelp } from '../ui/TypingHelp';
+import { wrappingLine } from '../ui/wrappingLine';
 import { QuantityField } from './QuantityField';
 
 const MOST_SUGGESTED = 3;
@@ -109,7 +110,7 @@ export function AddPartSheet({
       <TextField
         label={t('part.name')}
         value={part.name}
-        onChangeText={name => change({ name })}
+        {...wrappingLine(name => change({ name }))}
         maxLength={LIMITS.nameLength}
         error={
           isChecked && !part.name.trim()

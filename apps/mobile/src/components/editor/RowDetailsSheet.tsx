@@ -17,6 +17,7 @@ import { CheckRow } from '../ui/CheckRow';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import { Row } from '../ui/Flex';
 import { TextField } from '../ui/TextField';
+import { wrappingLine } from '../ui/wrappingLine';
 import { QuantityField } from './QuantityField';
 
 interface Props {
@@ -102,7 +103,7 @@ export function RowDetailsSheet({ item, visible, onClose }: Props) {
       <TextField
         label={t('part.brand')}
         value={row.brand ?? ''}
-        onChangeText={brand => answer({ brand: brand || null })}
+        {...wrappingLine(brand => answer({ brand: brand || null }))}
         maxLength={LIMITS.brandLength}
         autoCapitalize="words"
       />

@@ -1,6 +1,14 @@
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, TextInput } from 'react-native';
-import { colors, radii, space, TOUCH_SIZE, typography } from '../../theme';
+import {
+  colors,
+  noFocusRing,
+  radii,
+  space,
+  TOUCH_SIZE,
+  typography,
+} from '../../theme';
 import { Row } from './Flex';
 import { Glyph } from './Glyph';
 import { usePinnedGrowth } from './Pinned';
@@ -13,9 +21,10 @@ interface Props {
 
 export function SearchBox({ label, value, onChange }: Props) {
   const { t } = useTranslation();
+  const [focused, setFocused] = useState(false);
   const mostGrowth = usePinnedGrowth();
   return (
-    <Row style={sheet.box}>
+    <Row style={[sheet.box, focused && sheet.marked]}>
       <Glyph name="magnify" size={20} color="inkFaint" />
       <TextInput
         role="searchbox"
@@ -24,6 +33,8 @@ export function SearchBox({ label, value, onChange }: Props) {
         placeholderTextColor={colors.inkFaint}
         value={value}
         onChangeText={onChange}
+        onFocus={() => setFocused(true)}
+        onBlur={() => setFocused(false)}
         autoCorrect={false}
         returnKeyType="search"
         maxFontSizeMultiplier={mostGrowth}
@@ -42,6 +53,12 @@ const sheet = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.card,
   },
+  marked: {
+    borderColor: colors.red,
+    outlineColor: colors.red,
+    outlineStyle: 'solid',
+    outlineWidth: 1,
+  },
   input: {
     ...typography.input,
     flex: 1,
@@ -51,5 +68,6 @@ const sheet = StyleSheet.create({
     marginVertical: -1,
     paddingVertical: 0,
     color: colors.ink,
+    ...noFocusRing,
   },
 });
