@@ -115,7 +115,7 @@ test('a sent quote is under Sent even when the list cannot be fetched again', as
   await app.price('Cemento gris').fill('450');
   await app.page.route(/\/quotes\?status=/, route => route.abort());
   await app.send();
-  await expect(app.text('Sin conexión')).toBeVisible();
+  await expect(app.page.getByRole('alert')).toContainText('Sin conexión');
   await expect(app.card(request.title)).toContainText('Enviada');
 });
 

@@ -121,7 +121,10 @@ testAlone(
     await draftOn(app, before);
     await lapse(app, server);
     await app.open(`quotes/${quote.id}`);
-    await expect(app.button('Entrar')).toBeVisible();
+    await expect(app.page.getByRole('alert')).toContainText(
+      'Tu sesión terminó',
+    );
+    await app.inspect('load-failed');
     await draftOn(app, since);
     await app.open('sign-in');
     await signIn(app, server, stranger);

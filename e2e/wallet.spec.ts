@@ -52,7 +52,7 @@ test('check 7: a top-up of 1,000 with the test card shows in the wallet', async 
   await expect(app.text('Recarga de RD$1,000.00 pendiente')).toBeVisible();
   await app.inspect('paying');
   await payWith(app, 'de prueba');
-  await expect(app.text('Recarga recibida')).toBeVisible();
+  await expect(app.page.getByRole('alert')).toContainText('Recarga recibida');
   await app.inspect('paid');
   await app.button('Listo').click();
   await expect(balance(app)).toHaveText('RD$1,000.00');
@@ -72,7 +72,8 @@ test('with no socket, a declined card is learnt by polling and leaves the balanc
   await app.field('Monto').fill('1.200,50');
   await app.button('Pagar con tarjeta').click();
   await payWith(app, 'rechazada');
-  await expect(app.text('El pago no pasó')).toBeVisible();
+  await expect(app.page.getByRole('alert')).toContainText('El pago no pasó');
+  await app.inspect('declined');
   await app.button('Volver').click();
   await expect(balance(app)).toHaveText('RD$300.00');
   await expect(app.text('Rechazada')).toBeVisible();

@@ -15,6 +15,7 @@ import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
 import { Callout } from '../components/ui/Callout';
 import { Column } from '../components/ui/Flex';
+import { LiveText } from '../components/ui/LiveText';
 import { Panel } from '../components/ui/Panel';
 import { SectionHead } from '../components/ui/SectionHead';
 import { usePicking } from '../hooks/usePicking';
@@ -69,16 +70,15 @@ function ItemsView({ quote, source, isPicking }: Props) {
       footer={
         isPicking && (
           <>
-            <AppText
+            <LiveText
               variant="strong"
               color={picked.size === bill.priced.length ? 'green' : 'ink'}
-              aria-live="polite"
             >
               {t('picking.progress', {
                 picked: picked.size,
                 total: bill.priced.length,
               })}
-            </AppText>
+            </LiveText>
             <ActionButton
               icon="share-variant-outline"
               label={t('picking.share')}

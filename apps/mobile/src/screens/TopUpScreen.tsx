@@ -68,6 +68,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
       <ScrollBody>
         {isPaid ? (
           <EmptyView
+            isAnnounced
             isGood
             icon="check-bold"
             title={t('topUp.succeeded')}
@@ -78,6 +79,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
           />
         ) : (
           <EmptyView
+            isAnnounced
             icon="credit-card-off-outline"
             title={t('topUp.failed')}
             text={t('topUp.failedText')}

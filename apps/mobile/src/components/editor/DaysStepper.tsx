@@ -4,6 +4,7 @@ import { roomForText } from '../../theme';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
 import { GlyphButton } from '../ui/GlyphButton';
+import { LiveText } from '../ui/LiveText';
 
 interface Props {
   label: string;
@@ -37,9 +38,9 @@ export function DaysStepper({
           disabled={fewer === undefined}
           onPress={() => onChange(fewer ?? days)}
         />
-        <AppText variant="label" centered aria-live="polite" style={sheet.days}>
+        <LiveText variant="label" centered style={sheet.days}>
           {days === 0 ? zeroLabel : t('common.days', { count: days })}
-        </AppText>
+        </LiveText>
         <GlyphButton
           outlined
           icon="plus"

@@ -8,6 +8,7 @@ import { OfferChips } from '../dashboard/OfferChips';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Row } from '../ui/Flex';
+import { LiveText } from '../ui/LiveText';
 
 export function EditorFooter({
   disabled,
@@ -41,16 +42,15 @@ export function EditorFooter({
               : t('editor.answered', { answered, total: count })}
           </AppText>
         )}
-        <AppText
+        <LiveText
           variant="total"
-          aria-live="polite"
           accessibilityLabel={`${t('common.total')} ${formatCentavos(total)}`}
           role="status"
 
           style={sheet.total}
         >
           {formatCentavos(total)}
-        </AppText>
+        </LiveText>
         {isCramped && (
           <ActionButton
             look="small"

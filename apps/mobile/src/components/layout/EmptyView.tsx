@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, space } from '../../theme';
+import { useAnnouncement } from '../ui/announcements';
 import { AppText } from '../ui/AppText';
 import { Column } from '../ui/Flex';
 import { Glyph, type GlyphName } from '../ui/Glyph';
@@ -11,13 +12,28 @@ interface Props {
   text?: string;
   /** Green, for a success. */
   isGood?: boolean;
+  /** For how something that the user waited for turned out. */
+  isAnnounced?: boolean;
   /** What to do next. */
   children?: ReactNode;
 }
 
-export function EmptyView({ icon, title, text, isGood, children }: Props) {
+export function EmptyView({
+  icon,
+  title,
+  text,
+  isGood,
+  isAnnounced,
+  children,
+}: Props) {
+  useAnnouncement(isAnnounced && `${title}. ${text ?? ''}`);
   return (
-    <Column gap="md" aria-live="polite" style={sheet.view}>
+    <Column
+      gap="md"
+      role={isAnnounced ? 'alert' : undefined}
+      aria-live={isAnnounced ? undefined : 'polite'}
+      style={sheet.view}
+    >
       <View
         style={[sheet.disc, isGood && { backgroundColor: colors.greenTint }]}
       >

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -40,6 +40,7 @@ export function LoadingView({ isFetching = true }: { isFetching?: boolean }) {
 export function AwaitingView({ source }: { source: Loadable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnTop = useIsFocused();
   if (!source.error) return <LoadingView />;
   const remedy = failedWith(source.error, 'unauthorized')
     ? {
@@ -56,6 +57,7 @@ export function AwaitingView({ source }: { source: Loadable }) {
           ? 'wifi-off'
           : 'alert-circle-outline'
       }
+      isAnnounced={isOnTop}
       title={t('common.loadFailed')}
       text={describeFailure(source.error)}
     >
@@ -67,6 +69,7 @@ export function AwaitingView({ source }: { source: Loadable }) {
 /** Above data that is shown from the phone's copy because the last fetch failed. */
 export function StaleBanner({ source }: { source: Loadable }) {
   const { t } = useTranslation();
+  const isOnTop = useIsFocused();
   const [isRetrying, setRetrying] = useState(false);
   if (!source.error) return null;
 
@@ -79,6 +82,7 @@ export function StaleBanner({ source }: { source: Loadable }) {
     <Callout
       tone="warning"
       icon="wifi-off"
+      isAnnounced={isOnTop}
       text={
         failedWith(source.error, 'offline')
           ? t('common.offline')

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
-import { useEffect } from 'react';
-import { AccessibilityInfo, StyleSheet } from 'react-native';
+import { StyleSheet } from 'react-native';
 import { colors, radii, space, TOUCH_SIZE, type ColorName } from '../../theme';
 import { describeFailure } from '../../utils/failures';
+import { useAnnouncement } from './announcements';
 import { AppText } from './AppText';
 import { Row } from './Flex';
 import { Glyph, type GlyphName } from './Glyph';
@@ -22,20 +22,25 @@ interface Props {
   text: string;
   tone?: keyof typeof TONES;
   icon?: GlyphName;
+  /** A screen reader says it when it appears, as it does every error. */
+  isAnnounced?: boolean;
   /** An action at the right. */
   children?: ReactNode;
 }
 
-export function Callout({ text, tone = 'info', icon, children }: Props) {
+export function Callout({
+  text,
+  tone = 'info',
+  icon,
+  isAnnounced = tone === 'error',
+  children,
+}: Props) {
   const [fill, accent, usualIcon] = TONES[tone];
-  const isError = tone === 'error';
-  useEffect(() => {
-    if (isError) AccessibilityInfo.announceForAccessibility(text);
-  }, [isError, text]);
+  useAnnouncement(isAnnounced && text);
   return (
     <Row wrap style={[sheet.callout, { backgroundColor: colors[fill] }]}>
       <Glyph name={icon ?? usualIcon} size={20} color={accent} />
-      <AppText role={isError ? 'alert' : undefined} style={sheet.text}>
+      <AppText role={isAnnounced ? 'alert' : undefined} style={sheet.text}>
         {text}
       </AppText>
       {children}

@@ -6,6 +6,7 @@ import { colors, TOUCH_SIZE } from '../../theme';
 import { AppText } from './AppText';
 import { Column, Row } from './Flex';
 import { GlyphButton } from './GlyphButton';
+import { LiveText } from './LiveText';
 
 interface Props {
   label: string;
@@ -20,9 +21,9 @@ export function RadiusSlider({ label, radius, onChange }: Props) {
     <Column gap="none">
       <Row apart wrap>
         <AppText variant="strong">{label}</AppText>
-        <AppText variant="amount" color="red" aria-live="polite">
+        <LiveText variant="amount" color="red">
           {t('filters.within', { radius })}
-        </AppText>
+        </LiveText>
       </Row>
       <Row>
         <GlyphButton
