@@ -60,6 +60,7 @@ test("check 12: an invitee's first acceptance credits the referrer 200, after a 
 
   await app.tab('Perfil').click();
   await app.button('Cerrar sesión').click();
+  await app.inspect('sign-out-question');
   await app.sheet.getByRole('button', { name: 'Cerrar sesión' }).click();
   await expect(app.button('Ya tengo cuenta')).toBeVisible();
   await app.openAs(referrer, 'wallet');
@@ -88,6 +89,7 @@ test('the business is edited, and unsaved changes are not lost without a questio
     .click({ position: { x: 100, y: 80 } });
   await app.inspect('business');
   await app.button('Volver').click();
+  await app.inspect('unsaved-question');
   await app.button('Cancelar').click();
   await app.button('Guardar').click();
   await expect(app.text('Taller · Los Prados')).toBeVisible();
@@ -124,6 +126,7 @@ test('deleting the account shows the balance and live jobs first', async ({
   await expect(app.text('Tienes 1 trabajo sin cerrar')).toBeVisible();
   await app.inspect('deletion');
   await app.button('Borrar mi cuenta').click();
+  await app.inspect('deletion-question');
   await app.button('Borrar').click();
   await expect(app.text('Tu cuenta se desactivó')).toBeVisible();
   await expect(app.button('Ya tengo cuenta')).toBeVisible();

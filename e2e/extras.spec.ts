@@ -67,6 +67,7 @@ test('extras stop at five, can be withdrawn, and completing says what it ends', 
   await expect(app.text('Ya hay 5 adicionales')).toBeVisible();
   await app.card('Correa').click();
   await app.button('Retirar adicional').click();
+  await app.inspect('withdraw-extra-question');
   await job.loseReply('**/extras/*/withdraw');
   await job.confirm('Retirar');
   await expect(app.card('Correa')).toContainText('Retirado');

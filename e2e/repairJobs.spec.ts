@@ -31,6 +31,9 @@ test('a firm price with no visit, from the editor to the rating', async ({
   await job.addPart('Disco de freno', '2', '');
   await app.button('No tengo Disco de freno').click();
   await app.inspect('repair-editor-firm');
+  await app.card('Toyota Corolla').click();
+  await app.inspect('pinned-request');
+  await job.confirm('Cerrar');
   await app.send();
   await app.card(request.title).click();
   await expect(job.money).toHaveText(
@@ -131,6 +134,9 @@ test.describe('with the phone set to Tokyo', () => {
       'src',
       /^data:image\/jpeg/,
     );
+    await app.button('Foto 2').click();
+    await app.inspect('photo');
+    await job.confirm('Cerrar');
     const { photos } = (await quoteOn(shop, request)).visit;
     expect(
       await sharp(await server.customer.get(photos[0])).metadata(),

@@ -74,6 +74,7 @@ test('a quote of 500 lines draws only those in view', async ({
   await expect(app.text('Tornillo')).toHaveCount(8);
   await app.button('Ver los 500 artículos').click();
   await expect(app.text('Tornillo 9')).toBeVisible();
+  await app.inspect('quoted-items');
   await app.page.mouse.move(180, 400);
   await expect(async () => {
     await app.page.mouse.wheel(0, 50_000);
@@ -102,6 +103,7 @@ test('a sent quote is edited, withdrawn and quoted again from its prices', async
   await app.loseSignal();
   await job.inSheet('Retirar').click();
   await expect(app.sheet).toContainText('Sin conexión');
+  await app.inspect('withdraw-question');
   await app.regainSignal();
   await job.confirm('Reintentar');
   await app.button('Cotizar otra vez').click();

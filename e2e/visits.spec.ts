@@ -35,6 +35,7 @@ test('a no-show is rescheduled, and a second one is reported with the form fille
     await app.sheet.getByRole('button', { name: 'Confirmar' }).click();
     await expect(app.sheet).toHaveCount(0);
     await app.button('No se presentó').click();
+    await app.inspect('no-show-question');
     await job.confirm('Anotar');
   }
   await app.inspect('record-no-show');

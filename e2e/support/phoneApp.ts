@@ -2,6 +2,16 @@ import AxeBuilder from '@axe-core/playwright';
 import { expect } from '@playwright/test';
 import { PIANTINI } from '../../apps/server/test/support/client';
 
+/** Runs in the page. Axe lets a tab stop with no role pass; only what scrolls may be one. */
+function findRolelessStops() {
+  return [...document.querySelectorAll('div[tabindex="0"]:not([role])')]
+    .filter(
+      stop =>
+        stop.checkVisibility() && getComputedStyle(stop).overflowY !== 'auto',
+    )
+    .map(stop => stop.outerHTML.slice(0, 300));
+}
+
 /** What a person does with the app. Screens under the top one stay in the page, so only what shows is found. */
 export async function phoneApp(page, server) {
   const context = page.context();
@@ -102,6 +112,7 @@ export async function phoneApp(page, server) {
           name,
         )
         .toEqual([]);
+      expect.soft(await page.evaluate(findRolelessStops), name).toEqual([]);
     },
   };
 }

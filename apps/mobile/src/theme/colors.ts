@@ -24,6 +24,7 @@ export const colors = {
   orange: '#bf4c00',
   sea: '#d3e6f5',
   land: '#f3f1ea',
+  shade: '#000000',
   clear: 'transparent',
 } as const;
 export type ColorName = keyof typeof colors;

@@ -5,8 +5,10 @@ import {
   Platform,
   StyleSheet,
   useWindowDimensions,
+  View,
 } from 'react-native';
 import Modal from 'react-native-modal';
+import { colors } from '../../theme';
 import { Unpinned } from '../ui/Pinned';
 
 interface Props {
@@ -63,7 +65,14 @@ export function Backdrop({
     <Modal
       isVisible={isShown}
       aria-label={label}
-      onBackdropPress={onClose}
+      // The library's own takes the focus first, as a control with no name.
+      customBackdrop={
+        <View
+          onStartShouldSetResponder={() => true}
+          onResponderRelease={onClose}
+          style={sheet.shade}
+        />
+      }
       onBackButtonPress={onClose}
       onAccessibilityEscape={onClose}
       // By itself it hears of a new window size only on a phone.
@@ -97,5 +106,6 @@ export function Backdrop({
 
 const sheet = StyleSheet.create({
   modal: { margin: 0 },
+  shade: { flex: 1, backgroundColor: colors.shade },
   stage: { flex: 1, pointerEvents: 'box-none' },
 });
