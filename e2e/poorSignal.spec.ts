@@ -127,7 +127,7 @@ test('a read or a send that hangs says that the signal is slow, and still ends w
 }) => {
   const request = await post();
   await page.clock.install();
-  const releaseRead = await holdCalls(page, `/requests/${request.id}`);
+  const releaseRead = await holdCalls(page, '/requests');
   await app.openAs(shop, `requests/${request.id}/quote`);
   await expect(page.getByRole('progressbar')).toBeVisible();
   await page.clock.fastForward(5000);

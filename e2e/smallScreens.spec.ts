@@ -42,7 +42,8 @@ function findSplitWords() {
       const range = new Range();
       range.setStart(text, index);
       range.setEnd(text, index + word.length);
-      if (range.getClientRects().length > 1) split.push(word);
+      const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lines.size > 1) split.push(word);
     }
   }
   return split;

@@ -31,12 +31,12 @@ export async function dropCalls(page, { seed, spared = [] }) {
   });
 }
 
-/** Calls to this path hang until the function that it gives is called. */
+/** Calls under this path hang until the function that it gives is called. */
 export async function holdCalls(page, path) {
   let release;
   const released = new Promise(resolve => (release = resolve));
   await page.route(
-    url => url.pathname === path,
+    url => url.pathname.startsWith(path),
     route => released.then(() => route.fallback()),
   );
   return release;
