@@ -42,7 +42,7 @@ test('a no-show is rescheduled, and a second one is reported with the form fille
   await app.button('Reportar').click();
   await expect(app.radio('El cliente no responde')).toBeChecked();
   await expect(app.field('Cuéntanos más')).toHaveValue(
-    /no se presentó.*2–4 p\.m\./,
+    /no se presentó.*2–4\u00a0p\.m\./,
   );
   await job.confirm('Enviar reporte');
   await expect(app.button('Reprogramar')).toHaveCount(0);

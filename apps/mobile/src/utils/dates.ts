@@ -39,7 +39,7 @@ export function writeRelativeDay(day: Day, now: Instant) {
   return near ? t(near) : writeDay(day, 'weekday');
 }
 
-/** `8–10 a.m.`, `10 a.m.–12 p.m.` */
+/** `8–10 a.m.`, `10 a.m.–12 p.m.`. A line never breaks between an hour and its half of the day. */
 export function writeHours({ startsAt, endsAt }: VisitWindow) {
   const [from, to] = [startsAt, endsAt].map(instant =>
     write(instant, 'h:mm').replace(':00', ''),
@@ -47,7 +47,7 @@ export function writeHours({ startsAt, endsAt }: VisitWindow) {
   const [fromHalf, toHalf] = [startsAt, endsAt].map(instant =>
     write(instant, 'aaaa'),
   );
-  return `${from}${fromHalf === toHalf ? '' : ` ${fromHalf}`}–${to} ${toHalf}`;
+  return `${from}${fromHalf === toHalf ? '' : `\u00a0${fromHalf}`}–${to}\u00a0${toHalf}`;
 }
 
 export const writeWindow = (window: VisitWindow) =>
