@@ -141,6 +141,11 @@ test('each row of the wallet explains itself and opens its quote', async ({
   await app.page.reload();
   await expect(balance(app)).toHaveText('−RD$50.00');
   await app.inspect('wallet');
+  await app.button('Recargar').click();
+  await expect(app.page.getByRole('main')).toContainText(
+    /Debes RD\$50\.00.*De RD\$200/,
+  );
+  await app.button('Volver').click();
   await app.card('5% de RD$50,000.00').click();
   await expect(app.page).toHaveURL(new RegExp(largeQuote.id));
 });

@@ -52,6 +52,7 @@ export function TopUpForm({
     min: formatDop(LIMITS.minTopUpDop),
     max: formatDop(LIMITS.maxTopUpDop),
   });
+  const debtDop = -Math.min(balanceDop ?? 0, 0);
   const pay = () => (amountDop ? onPay(amountDop) : setChecked(true));
 
   return (
@@ -75,7 +76,14 @@ export function TopUpForm({
           <Callout
             text={t('topUp.forSend', { shortfall: formatDop(shortfallDop) })}
           />
-        ) : null}
+        ) : (
+          debtDop > 0 && (
+            <Callout
+              tone="warning"
+              text={t('wallet.debt', { amount: formatDop(debtDop) })}
+            />
+          )
+        )}
         <Row wrap role="radiogroup" aria-label={t('topUp.amount')}>
           {USUAL_DOP.map(dop => (
             <View key={dop} style={sheet.tile}>
