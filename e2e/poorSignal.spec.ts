@@ -1,4 +1,5 @@
 import { newPhone, REPAIR } from '../apps/server/test/support/client';
+import { uploadPhoto } from '../apps/server/test/support/uploads';
 import { expect, test } from './support/fixtures';
 import { cameraPhoto, jobScreen } from './support/jobs';
 import { dropCalls, holdCalls, insist } from './support/poorSignal';
@@ -140,7 +141,45 @@ test('a read or a send that hangs says that the signal is slow, and still ends w
   await app.send();
   await expect(app.button('Enviar')).toBeDisabled();
   await page.clock.fastForward(5000);
-  await expect(app.button('Señal lenta…')).toBeDisabled();
+  await expect(app.button('Señal lenta…')).toHaveCSS('opacity', '1');
   releaseSend();
   await expect(app.card(request.title)).toContainText('Enviada');
+});
+
+test('a stored balance is not passed off as current while the signal hangs', async ({
+  app,
+  page,
+  server,
+  shop,
+}) => {
+  await page.clock.install();
+  await app.openAs(shop, 'wallet');
+  await app.waitUntilStored('exposureDop');
+  const release = await holdCalls(page, '/wallet');
+  await server.topUp(shop, 500);
+  await page.reload();
+  await expect(page.getByTestId('hero-figure')).toHaveText('RD$1,000.00');
+  await page.clock.fastForward(5000);
+  await expect(app.text('Este saldo puede haber cambiado')).toBeVisible();
+  release();
+  await expect(page.getByTestId('hero-figure')).toHaveText('RD$1,500.00');
+  await expect(app.text('Este saldo puede haber cambiado')).toHaveCount(0);
+});
+
+test('a photo that does not come says so, and can be asked for again', async ({
+  app,
+  page,
+  post,
+  server,
+}) => {
+  const photo = await uploadPhoto(server.customer, '/customer/photos');
+  const request = await post({ photos: [photo] }, REPAIR);
+  await page.route('**/photos/*', route => route.abort());
+  await app.open(`requests/${request.id}`);
+  await app.button('Foto 1').click();
+  await expect(app.sheet).toContainText('No se pudo cargar');
+  await page.unroute('**/photos/*');
+  await app.button('Reintentar').click();
+  await expect(app.sheet.locator('img')).toHaveJSProperty('naturalWidth', 8);
+  await expect(app.sheet.getByRole('progressbar')).toHaveCount(0);
 });

@@ -10,6 +10,7 @@ import { ActionButton } from '../components/ui/ActionButton';
 import { AppText } from '../components/ui/AppText';
 import { Callout } from '../components/ui/Callout';
 import { Column } from '../components/ui/Flex';
+import { useIsSlow } from '../components/ui/useIsSlow';
 import { movedAt, TransactionRow } from '../components/wallet/TransactionRow';
 import { useSession } from '../context/SessionContext';
 import { useNow } from '../hooks/useSettings';
@@ -23,6 +24,7 @@ export function WalletScreen({ navigation }: TabProps<'Wallet'>) {
   const now = useNow();
   const wallet = useWallet();
   const summary = wallet.firstPage;
+  const mayBeOld = useIsSlow(wallet.isFetching && !wallet.error);
 
   function renderRow(transaction: WalletTx, index: number) {
     const { quoteId } = transaction;
@@ -69,6 +71,7 @@ export function WalletScreen({ navigation }: TabProps<'Wallet'>) {
         label={t('wallet.topUp')}
         onPress={() => navigation.navigate('TopUp', {})}
       />
+      {mayBeOld && <Callout tone="warning" text={t('wallet.mayBeOld')} />}
     </>
   );
 

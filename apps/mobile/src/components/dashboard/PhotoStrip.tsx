@@ -7,6 +7,7 @@ import { BottomSheet } from '../overlays/BottomSheet';
 import { Row } from '../ui/Flex';
 import { Glyph } from '../ui/Glyph';
 import { Touchable } from '../ui/Touchable';
+import { LargePhoto } from './LargePhoto';
 
 /** Thumbnails that open large. */
 export function PhotoStrip({ photos }: { photos: readonly RemotePhoto[] }) {
@@ -44,11 +45,10 @@ export function PhotoStrip({ photos }: { photos: readonly RemotePhoto[] }) {
         title={nameOf(opened.index)}
         onClose={() => setOpened({ ...opened, visible: false })}
       >
-        <Image
-          source={{ uri: photos[opened.index]?.uri }}
-          accessibilityLabel={nameOf(opened.index)}
-          resizeMode="contain"
-          style={sheet.large}
+        <LargePhoto
+          uri={photos[opened.index]?.uri}
+          label={nameOf(opened.index)}
+          aspectRatio={0.9}
         />
       </BottomSheet>
     </Row>
@@ -65,5 +65,4 @@ const sheet = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.sectionHead,
   },
-  large: { width: '100%', aspectRatio: 0.9 },
 });

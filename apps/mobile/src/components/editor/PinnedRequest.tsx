@@ -5,6 +5,7 @@ import { useEditor } from '../../context/EditorContext';
 import { photoAddress } from '../../services/photos';
 import { colors, radii, space, TOUCH_SIZE } from '../../theme';
 import { joinFacts, writeVehicle } from '../../utils/wording';
+import { LargePhoto } from '../dashboard/LargePhoto';
 import { VehiclePanel } from '../dashboard/VehiclePanel';
 import { BottomSheet } from '../overlays/BottomSheet';
 import { AppText } from '../ui/AppText';
@@ -72,12 +73,11 @@ export function PinnedRequest() {
         {vehicle && <VehiclePanel vehicle={vehicle} />}
         {description ? <AppText>{description}</AppText> : null}
         {uris.map((uri, index) => (
-          <Image
+          <LargePhoto
             key={index}
-            source={{ uri }}
-            accessibilityLabel={t('common.photo', { number: index + 1 })}
-            resizeMode="contain"
-            style={sheet.photo}
+            uri={uri}
+            label={t('common.photo', { number: index + 1 })}
+            aspectRatio={4 / 3}
           />
         ))}
       </BottomSheet>
@@ -93,5 +93,4 @@ const sheet = StyleSheet.create({
     borderRadius: radii.row,
     backgroundColor: colors.sectionHead,
   },
-  photo: { width: '100%', aspectRatio: 4 / 3 },
 });

@@ -11,6 +11,8 @@ interface Props extends Omit<PressableProps, 'style'> {
 
 /** Anything that can be tapped: a button by role, which dims under the finger. */
 export function Touchable({ style, disabled, ...props }: Props) {
+  // A busy button has something to say, so it stays readable.
+  const isFaded = disabled && !props['aria-busy'];
   return (
     <Pressable
       role="button"
@@ -18,7 +20,7 @@ export function Touchable({ style, disabled, ...props }: Props) {
       {...props}
       style={({ pressed }) => [
         style,
-        (pressed || disabled) && { opacity: disabled ? 0.45 : 0.65 },
+        (pressed || isFaded) && { opacity: isFaded ? 0.45 : 0.65 },
       ]}
     />
   );

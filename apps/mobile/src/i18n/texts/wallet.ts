@@ -33,6 +33,10 @@ export const wallet = {
     'Debes {{amount}} en comisiones. Recarga para volver a enviar cotizaciones.',
     'You owe {{amount}} in commission. Top up to send quotes again.',
   ],
+  mayBeOld: [
+    'La señal está lenta. Este saldo puede haber cambiado.',
+    'The signal is slow. This balance may have changed.',
+  ],
   topUp: ['Recargar', 'Top up'],
   empty: ['Todavía no hay movimientos', 'No transactions yet'],
   emptyText: [
