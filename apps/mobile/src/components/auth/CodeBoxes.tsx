@@ -32,6 +32,7 @@ export function CodeBoxes({ code, onChange }: Props) {
       onPress={() => input.current?.focus()}
       accessible={false}
       focusable={false}
+      tabIndex={-1}
     >
       <View aria-hidden style={sheet.drawing}>
         <OTPTextView
