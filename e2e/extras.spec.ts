@@ -23,6 +23,10 @@ test('with the fee not credited, an extra of 12,000 makes a job of 12,800 and a 
   });
   await app.openAs(shop, `quotes/${quote.id}`);
   await app.button('Proponer').click();
+  await app.button('Revisar y enviar').click();
+  await expect(app.page.getByRole('alert')).toHaveText(
+    'Qué hay que hacer: Falta este dato.',
+  );
   await app.field('Qué hay que hacer').fill('Discos nuevos');
   await app.price('mano de obra').fill('12000');
   await app.button('Volver').click();
@@ -63,6 +67,7 @@ test('extras stop at five, can be withdrawn, and completing says what it ends', 
   await expect(app.text('Ya hay 5 adicionales')).toBeVisible();
   await app.card('Correa').click();
   await app.button('Retirar adicional').click();
+  await app.inspect('withdraw-extra-question');
   await job.loseReply('**/extras/*/withdraw');
   await job.confirm('Retirar');
   await expect(app.card('Correa')).toContainText('Retirado');

@@ -1,7 +1,8 @@
 import { newPhone, REPAIR } from '../apps/server/test/support/client';
+import { uploadPhoto } from '../apps/server/test/support/uploads';
 import { expect, test } from './support/fixtures';
 import { cameraPhoto, jobScreen } from './support/jobs';
-import { dropCalls, insist } from './support/poorSignal';
+import { dropCalls, holdCalls, insist } from './support/poorSignal';
 
 test("a repair shop's first job, on a signal that drops calls and loses replies, is sent once and charged once", async ({
   app,
@@ -115,6 +116,70 @@ test('a sent quote is under Sent even when the list cannot be fetched again', as
   await app.price('Cemento gris').fill('450');
   await app.page.route(/\/quotes\?status=/, route => route.abort());
   await app.send();
-  await expect(app.text('Sin conexión')).toBeVisible();
+  await expect(app.page.getByRole('alert')).toContainText('Sin conexión');
   await expect(app.card(request.title)).toContainText('Enviada');
+});
+
+test('a read or a send that hangs says that the signal is slow, and still ends well', async ({
+  app,
+  page,
+  post,
+  shop,
+}) => {
+  const request = await post();
+  await page.clock.install();
+  const releaseRead = await holdCalls(page, '/requests');
+  await app.openAs(shop, `requests/${request.id}/quote`);
+  await expect(page.getByRole('progressbar')).toBeVisible();
+  await page.clock.fastForward(5000);
+  await expect(app.text('La señal está lenta')).toBeVisible();
+  await app.inspect('loading');
+  releaseRead();
+
+  await app.price('Cemento gris').fill('450');
+  const releaseSend = await holdCalls(page, '/quotes');
+  await app.send();
+  await expect(app.button('Enviar')).toBeDisabled();
+  await page.clock.fastForward(5000);
+  await expect(app.button('Señal lenta…')).toHaveCSS('opacity', '1');
+  releaseSend();
+  await expect(app.card(request.title)).toContainText('Enviada');
+});
+
+test('a stored balance is not passed off as current while the signal hangs', async ({
+  app,
+  page,
+  server,
+  shop,
+}) => {
+  await page.clock.install();
+  await app.openAs(shop, 'wallet');
+  await app.waitUntilStored('exposureDop');
+  const release = await holdCalls(page, '/wallet');
+  await server.topUp(shop, 500);
+  await page.reload();
+  await expect(page.getByTestId('hero-figure')).toHaveText('RD$1,000.00');
+  await page.clock.fastForward(5000);
+  await expect(app.text('Este saldo puede haber cambiado')).toBeVisible();
+  release();
+  await expect(page.getByTestId('hero-figure')).toHaveText('RD$1,500.00');
+  await expect(app.text('Este saldo puede haber cambiado')).toHaveCount(0);
+});
+
+test('a photo that does not come says so, and can be asked for again', async ({
+  app,
+  page,
+  post,
+  server,
+}) => {
+  const photo = await uploadPhoto(server.customer, '/customer/photos');
+  const request = await post({ photos: [photo] }, REPAIR);
+  await page.route('**/photos/*', route => route.abort());
+  await app.open(`requests/${request.id}`);
+  await app.button('Foto 1').click();
+  await expect(app.sheet).toContainText('No se pudo cargar');
+  await page.unroute('**/photos/*');
+  await app.button('Reintentar').click();
+  await expect(app.sheet.locator('img')).toHaveJSProperty('naturalWidth', 8);
+  await expect(app.sheet.getByRole('progressbar')).toHaveCount(0);
 });

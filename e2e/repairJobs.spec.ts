@@ -31,6 +31,9 @@ test('a firm price with no visit, from the editor to the rating', async ({
   await job.addPart('Disco de freno', '2', '');
   await app.button('No tengo Disco de freno').click();
   await app.inspect('repair-editor-firm');
+  await app.card('Toyota Corolla').click();
+  await app.inspect('pinned-request');
+  await job.confirm('Cerrar');
   await app.send();
   await app.card(request.title).click();
   await expect(job.money).toHaveText(
@@ -131,6 +134,9 @@ test.describe('with the phone set to Tokyo', () => {
       'src',
       /^data:image\/jpeg/,
     );
+    await app.button('Foto 2').click();
+    await app.inspect('photo');
+    await job.confirm('Cerrar');
     const { photos } = (await quoteOn(shop, request)).visit;
     expect(
       await sharp(await server.customer.get(photos[0])).metadata(),
@@ -224,4 +230,28 @@ test('a quote starts from an earlier one, and a time that clashes is pointed out
   await app.inspect('clash');
   await app.send();
   await expect(app.card(request.title)).toContainText('RD$4,000.00');
+});
+
+test('the confirmation names the warranty, the days and a credited visit fee', async ({
+  app,
+  job,
+  post,
+}) => {
+  const request = await post({ siteVisit: true }, REPAIR);
+  await app.open(`requests/${request.id}/quote`);
+  await app.price(LABOUR).fill('500');
+  await app.button('Revisar y enviar').click();
+  await expect(app.sheet).toContainText('Garantía de 30 días');
+  await job.confirm('Editar');
+
+  await app.field('Costo de la visita').fill('300');
+  await app.checkbox('Se descuenta si hace la reparación').click();
+  await app.button('Días de trabajo: más').click();
+  for (let step = 0; step < 3; step++)
+    await app.button('Garantía: menos').click();
+  await app.button('Revisar y enviar').click();
+  await expect(app.sheet).toContainText(
+    'Su costo se descuenta de la reparación',
+  );
+  await expect(app.sheet).toContainText('Trabajo de 1 día · Sin garantía');
 });

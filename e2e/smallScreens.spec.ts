@@ -30,19 +30,20 @@ function findMisfits() {
   );
 }
 
-/** Runs in the page. Split over two lines, an amount reads as another amount. */
-function findSplitAmounts() {
+/** Runs in the page: words and amounts that are split over two lines. */
+function findSplitWords() {
   const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
   const split = [];
   while (texts.nextNode()) {
     const text = texts.currentNode;
-    for (const { 0: amount, index } of text.data.matchAll(
-      /RD\$[\d,]+\.\d\d/g,
+    for (const { 0: word, index } of text.data.matchAll(
+      /RD\$[\d,]+\.\d\d|\p{L}+/gu,
     )) {
       const range = new Range();
       range.setStart(text, index);
-      range.setEnd(text, index + amount.length);
-      if (range.getClientRects().length > 1) split.push(amount);
+      range.setEnd(text, index + word.length);
+      const lines = new Set([...range.getClientRects()].map(({ top }) => top));
+      if (lines.size > 1) split.push(word);
     }
   }
   return split;
@@ -80,7 +81,7 @@ async function expectScreensToFit(app, server) {
     await expect.soft
       .poll(() => app.page.evaluate(findMisfits), { message: screen })
       .toEqual([]);
-    expect.soft(await app.page.evaluate(findSplitAmounts), screen).toEqual([]);
+    expect.soft(await app.page.evaluate(findSplitWords), screen).toEqual([]);
   }
 
   await app.openAs(shop, 'profile');
@@ -124,17 +125,46 @@ test('they also fit with text at 200%', async ({ app, server }) => {
   await expect(app.text('Your balance goes to')).toHaveCSS('font-size', '28px');
 });
 
-test('a long task name wraps in its field', async ({ app, post }) => {
-  await app.open(`requests/${(await post({}, REPAIR)).id}/quote`);
-  const task = app.field('Tarea 1');
-  await task.fill('Desmontar e inspeccionar el tren delantero\ncompleto');
-  await expect(task).toHaveValue(
-    'Desmontar e inspeccionar el tren delantero completo',
-  );
-  expect(
-    await task.evaluate(box => [
+test('with text at 200%, a pinned error leaves half the screen to the list', async ({
+  app,
+  page,
+  post,
+}) => {
+  await scaleText(page, 2);
+  await app.open(`requests/${(await post()).id}/quote`);
+  await app.price('Cemento gris').fill('1.500');
+  await app.button('Revisar y enviar').click();
+  await expect(app.text('Hay un precio que no entendemos')).toBeVisible();
+  const list = await page.getByRole('main').boundingBox();
+  expect(list.height).toBeGreaterThan(300);
+  const row = await page.getByTestId('price-row').boundingBox();
+  const more = await app.button('Más opciones de Cemento gris').boundingBox();
+  expect(more.x + more.width).toBeLessThanOrEqual(row.x + row.width);
+});
+
+test('long names wrap in their fields', async ({ app, job, post }) => {
+  async function expectToWrap(label) {
+    const field = app.field(label);
+    await field.fill('Desabolladura y Pintura\nHermanos Gómez');
+    await expect(field).toHaveValue('Desabolladura y Pintura Hermanos Gómez');
+    const hidden = await field.evaluate(box => [
       box.scrollWidth - box.clientWidth,
       box.scrollHeight - box.clientHeight,
-    ]),
-  ).toEqual([0, 0]);
+    ]);
+    expect(hidden, label).toEqual([0, 0]);
+  }
+
+  await app.open(`requests/${(await post({}, REPAIR)).id}/quote`);
+  await expectToWrap('Tarea 1');
+  await app.price('mano de obra').fill('500');
+  await app.button('Agregar pieza o material').click();
+  await expectToWrap('Pieza o material');
+  await app.field('Precio por unidad').fill('900');
+  await app.inspect('add-part');
+  await job.confirm('Agregar');
+  await app.card('Más opciones de').click();
+  await expectToWrap('Marca (opcional)');
+  await job.confirm('Listo');
+  await app.send();
+  await expectToWrap('Nombre del negocio');
 });

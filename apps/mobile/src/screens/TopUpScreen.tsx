@@ -38,12 +38,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
       <>
         <StaleBanner source={wallet} />
         <Row>
-          <AppText
-            variant="detail"
-            color="inkSoft"
-            fill
-            maxFontSizeMultiplier={1.4}
-          >
+          <AppText variant="detail" color="inkSoft" fill>
             {t('topUp.waiting', { amount })}
           </AppText>
           <ActionButton
@@ -73,6 +68,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
       <ScrollBody>
         {isPaid ? (
           <EmptyView
+            isAnnounced
             isGood
             icon="check-bold"
             title={t('topUp.succeeded')}
@@ -83,6 +79,7 @@ export function TopUpScreen({ navigation, route }: ScreenProps<'TopUp'>) {
           />
         ) : (
           <EmptyView
+            isAnnounced
             icon="credit-card-off-outline"
             title={t('topUp.failed')}
             text={t('topUp.failedText')}

@@ -1,4 +1,4 @@
-import { useNavigation } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ActivityIndicator, StyleSheet } from 'react-native';
@@ -8,6 +8,7 @@ import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { Column } from '../ui/Flex';
+import { useIsSlow } from '../ui/useIsSlow';
 import { EmptyView } from './EmptyView';
 
 export interface Loadable {
@@ -15,20 +16,22 @@ export interface Loadable {
   refetch: () => Promise<unknown>;
 }
 
-export function LoadingView({ text }: { text?: string }) {
+/** At the foot of a list it is drawn long before its page is asked for. */
+export function LoadingView({ isFetching = true }: { isFetching?: boolean }) {
   const { t } = useTranslation();
+  const isSlow = useIsSlow(isFetching);
   return (
     <Column style={sheet.loading}>
       <ActivityIndicator
         size="large"
         color={colors.brand}
-        aria-label={text ?? t('common.loading')}
+        aria-label={t('common.loading')}
       />
-      {text ? (
+      {isSlow && (
         <AppText color="inkSoft" centered>
-          {text}
+          {t('common.stillLoading')}
         </AppText>
-      ) : null}
+      )}
     </Column>
   );
 }
@@ -37,6 +40,7 @@ export function LoadingView({ text }: { text?: string }) {
 export function AwaitingView({ source }: { source: Loadable }) {
   const { t } = useTranslation();
   const navigation = useNavigation();
+  const isOnTop = useIsFocused();
   if (!source.error) return <LoadingView />;
   const remedy = failedWith(source.error, 'unauthorized')
     ? {
@@ -53,6 +57,7 @@ export function AwaitingView({ source }: { source: Loadable }) {
           ? 'wifi-off'
           : 'alert-circle-outline'
       }
+      isAnnounced={isOnTop}
       title={t('common.loadFailed')}
       text={describeFailure(source.error)}
     >
@@ -64,6 +69,7 @@ export function AwaitingView({ source }: { source: Loadable }) {
 /** Above data that is shown from the phone's copy because the last fetch failed. */
 export function StaleBanner({ source }: { source: Loadable }) {
   const { t } = useTranslation();
+  const isOnTop = useIsFocused();
   const [isRetrying, setRetrying] = useState(false);
   if (!source.error) return null;
 
@@ -76,6 +82,7 @@ export function StaleBanner({ source }: { source: Loadable }) {
     <Callout
       tone="warning"
       icon="wifi-off"
+      isAnnounced={isOnTop}
       text={
         failedWith(source.error, 'offline')
           ? t('common.offline')
