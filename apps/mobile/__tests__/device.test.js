@@ -147,6 +147,15 @@ onIos(
   },
 );
 
+onIos('VoiceOver says the total once the typing pauses', async () => {
+  const say = AccessibilityInfo.announceForAccessibilityWithOptions;
+  await open({ link: `requests/${(await post()).id}/quote` });
+  await type('Precio de Cemento gris', '450');
+  await waitFor(() =>
+    expect(say).toHaveBeenLastCalledWith('Total RD$450.00', { queue: true }),
+  );
+});
+
 test('a screen reader hears of a send, though the screen changes', async () => {
   const shop = await server.signUp({ balanceDop: 1000 });
   await open({ link: `requests/${(await post()).id}/quote`, as: shop });

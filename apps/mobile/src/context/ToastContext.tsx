@@ -8,7 +8,7 @@ import {
   type ReactNode,
 } from 'react';
 import { ShownToast, type Toast } from '../components/overlays/ToastOverlay';
-import { speak } from '../services/screenReader';
+import { announceAtOnce } from '../components/ui/announcements';
 
 const SHOWN_MS = 3000;
 const SHOWN_WITH_ACTION_MS = 8000;
@@ -25,7 +25,7 @@ export function ToastProvider({ children }: { children: ReactNode }) {
 
   useEffect(() => {
     if (!toast) return;
-    speak(toast.title);
+    announceAtOnce(toast.title);
     const timer = setTimeout(
       () => setToast(null),
       toast.onPress ? SHOWN_WITH_ACTION_MS : SHOWN_MS,

@@ -46,7 +46,6 @@ export function EditorFooter({
           variant="total"
           accessibilityLabel={`${t('common.total')} ${formatCentavos(total)}`}
           role="status"
-
           style={sheet.total}
         >
           {formatCentavos(total)}

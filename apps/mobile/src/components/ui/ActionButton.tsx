@@ -55,7 +55,6 @@ export function ActionButton({
         variant="strong"
         color={color}
         centered
-
         style={isLarge && sheet.capitals}
       >
         {shownLabel}

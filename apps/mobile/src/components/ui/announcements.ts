@@ -10,6 +10,14 @@ export function useAnnouncement(text: string | false | undefined) {
   }, [text]);
 }
 
+/** News comes as a sheet closes or the screen changes, and on iOS that cuts a plain announcement short. */
+export function announceAtOnce(text: string) {
+  if (Platform.OS !== 'web')
+    AccessibilityInfo.announceForAccessibilityWithOptions(text, {
+      priority: 'high',
+    });
+}
+
 /** iOS has no live regions, so there a changed text is said once the typing or tapping pauses. */
 export function useLiveOnIos(text: string) {
   const said = useRef(text);
