@@ -80,6 +80,16 @@ test("the number pad's Next goes to the next row that lacks an answer", async ()
   );
 });
 
+test('a price is selected as its box takes the focus, and not again while it is typed', async () => {
+  await open({ link: `requests/${(await post()).id}/quote` });
+  const box = await field('Precio de Cemento gris');
+  const selectsAfter = event => {
+    fireEvent(box, event);
+    return box.props.selectTextOnFocus;
+  };
+  expect(['focus', 'blur'].map(selectsAfter)).toEqual([false, true]);
+});
+
 test('with the keyboard up, the footer sits just above it', async () => {
   const [SCREEN, KEYBOARD, HOME_BAR, GAP] = [844, 300, 34, 12];
   await open({ link: `requests/${(await post()).id}/quote` });

@@ -63,7 +63,7 @@ export function AmountBox({
       aria-invalid={isWrong}
       value={shown}
       onChangeText={type}
-      {...selectOnFocus(() => changeFocus(true))}
+      {...selectOnFocus(() => changeFocus(true), focused)}
       onBlur={() => changeFocus(false)}
       onSubmitEditing={onNext}
       inputMode="decimal"

@@ -44,7 +44,7 @@ export function TextField({
         placeholder={floats ? input.placeholder : label}
         placeholderTextColor={colors.inkFaint}
         {...(selectTextOnFocus
-          ? selectOnFocus(markFocused)
+          ? selectOnFocus(markFocused, focused)
           : { onFocus: markFocused })}
         onBlur={event => {
           setFocused(false);
