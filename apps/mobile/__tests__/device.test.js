@@ -48,6 +48,18 @@ describe('location', () => {
     await open();
     await see(request.title);
   });
+
+  test('once the feed has a place, a start does not ask to switch it on', async () => {
+    const mayAsk = () =>
+      Location.getCurrentPositionAsync.mock.lastCall[0]
+        .mayShowUserSettingsDialog;
+    const request = await post();
+    await open();
+    await see(request.title);
+    expect(mayAsk()).toBe(true);
+    await open();
+    await waitFor(() => expect(mayAsk()).toBe(false));
+  });
 });
 
 test('a link opens its request, with the feed behind it', async () => {

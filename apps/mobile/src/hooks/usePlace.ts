@@ -15,9 +15,9 @@ export function useLocating() {
   const [state, setState] = useState<
     'idle' | 'locating' | 'unknown' | 'abroad'
   >('idle');
-  const locate = useCallback(async (): Promise<Place | null> => {
+  const locate = useCallback(async ({ quietly = false } = {}) => {
     setState('locating');
-    const point = await locateDevice();
+    const point = await locateDevice(quietly);
     if (!point || !isInCountry(point)) {
       setState(point ? 'abroad' : 'unknown');
       return null;

@@ -107,10 +107,10 @@ export function NearbyRequestsScreen({
 
   const { locate } = locating;
   useEffect(() => {
-    const followsPhone = () =>
-      store.getState().preferences.place?.followsPhone ?? true;
+    const lastPlace = () => store.getState().preferences.place;
+    const followsPhone = () => lastPlace()?.followsPhone ?? true;
     if (followsPhone())
-      void locate().then(
+      void locate({ quietly: Boolean(lastPlace()) }).then(
         found => found && followsPhone() && choosePlace(found, true),
       );
   }, [store, locate, choosePlace]);
