@@ -23,6 +23,19 @@ test('a new request does not push away news of a quote', async ({
   await expect(banner(app)).toContainText(NEW_REQUEST);
 });
 
+test('a new request does not interrupt the pricing of another', async ({
+  app,
+  page,
+  post,
+  shop,
+}) => {
+  await app.openAs(shop, `requests/${(await post()).id}/quote`, { live: true });
+  await app.price('Cemento gris').fill('450');
+  await page.waitForLoadState('networkidle');
+  await app.waitUntilStored((await post()).id);
+  expect(await app.text(NEW_REQUEST).count()).toBe(0);
+});
+
 test('a banner leaves the buttons clear, and does not offer to open the quote that is open', async ({
   app,
   sent: { quote },

@@ -72,6 +72,9 @@ export function RealtimeBridge() {
     const push = localPushChannel(socket);
     push.onMessage(message => {
       if (!store.getState().preferences.bannersAllowed) return;
+      const top = navigation.getState()?.routes.at(-1);
+      // It would cover the price being typed. The bell counts it all the same.
+      if (message.about === 'request' && top?.name === 'QuoteEditor') return;
       haptics.success();
       const text = t('alerts.tapToOpen');
       if (message.about === 'request') {
@@ -87,7 +90,6 @@ export function RealtimeBridge() {
         });
       } else {
         const { quoteId, event } = message;
-        const top = navigation.getState()?.routes.at(-1);
         const isOpen =
           top?.name === 'QuoteRecord' &&
           (top.params as StackRoutes['QuoteRecord']).quoteId === quoteId;
