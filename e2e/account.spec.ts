@@ -111,6 +111,7 @@ test('English is chosen without an account and kept, and money keeps its format'
   await app.field('Price of Cemento gris').fill('12345.5');
   await app.button('Review and send').click();
   await expect(app.sheet).toContainText('Total ITBIS includedRD$12,345.50');
+  await expect(app.page.locator('html')).toHaveAttribute('lang', 'en');
 });
 
 test('deleting the account shows the balance and live jobs first', async ({

@@ -1,5 +1,6 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
+import { Platform } from 'react-native';
 import { pickLanguage, type InOneLanguage } from './bilingual';
 import * as texts from './texts';
 
@@ -10,6 +11,12 @@ declare module 'i18next' {
 }
 
 export type Language = 'es' | 'en';
+
+// A browser's screen reader takes its voice from the page's language.
+if (Platform.OS === 'web')
+  i18next.on('languageChanged', language => {
+    document.documentElement.lang = language;
+  });
 
 export const startTranslations = (language: Language) =>
   i18next.use(initReactI18next).init({
