@@ -4,6 +4,8 @@ import compress from '@fastify/compress';
 import type { FastifyInstance } from 'fastify';
 
 const WORTH_GZIPPING_BYTES = 1024;
+/** Most answers fit in one. zlib's own 16 KB would pile up between garbage collections. */
+const CHUNK_BYTES = 4096;
 
 /** The plugin gzips the app's files. Its stream would triple the main thread's time for a page of the feed. */
 export async function gzipAnswers(app: FastifyInstance) {
@@ -14,7 +16,7 @@ export async function gzipAnswers(app: FastifyInstance) {
       negotiate(request.headers['accept-encoding'] ?? '', ['gzip']);
     if (!isWanted) return done(null, json);
     reply.headers({ 'content-encoding': 'gzip', vary: 'accept-encoding' });
-    gzip(json, done);
+    gzip(json, { chunkSize: CHUNK_BYTES }, done);
   });
   await app.register(compress, {
     encodings: ['gzip'],

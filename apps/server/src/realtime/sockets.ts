@@ -84,6 +84,10 @@ export function serveSockets(http: HttpServer, services: Services) {
     serveClient: false,
     maxHttpBufferSize: 4096,
   });
+  // Each socket would keep the HTTP request that opened it.
+  io.engine.on('connection', (connection: { request: unknown }) => {
+    connection.request = null;
+  });
   io.use((socket, next) => {
     identify(services, socket.handshake.auth.token).then(
       listener => {
