@@ -1,7 +1,7 @@
 import i18next from 'i18next';
 import { initReactI18next } from 'react-i18next';
-import { Platform } from 'react-native';
 import { pickLanguage, type InOneLanguage } from './bilingual';
+import { setPageLanguage } from './pageLanguage';
 import * as texts from './texts';
 
 declare module 'i18next' {
@@ -12,11 +12,7 @@ declare module 'i18next' {
 
 export type Language = 'es' | 'en';
 
-// A browser's screen reader takes its voice from the page's language.
-if (Platform.OS === 'web')
-  i18next.on('languageChanged', language => {
-    document.documentElement.lang = language;
-  });
+i18next.on('languageChanged', setPageLanguage);
 
 export const startTranslations = (language: Language) =>
   i18next.use(initReactI18next).init({

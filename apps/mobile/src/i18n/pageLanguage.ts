@@ -1,0 +1,2 @@
+/** A phone has no page whose language could be set. */
+export const setPageLanguage: (language: string) => void = () => undefined;
