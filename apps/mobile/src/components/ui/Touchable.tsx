@@ -4,6 +4,7 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
+import { pressOnSpace } from './pressOnSpace';
 
 interface Props extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -18,6 +19,7 @@ export function Touchable({ style, disabled, ...props }: Props) {
       role="button"
       disabled={disabled}
       {...props}
+      {...pressOnSpace(props)}
       style={({ pressed }) => [
         style,
         (pressed || isFaded) && { opacity: isFaded ? 0.45 : 0.65 },
