@@ -53,9 +53,11 @@ function useSuggestions(name: string) {
 
 export function AddPartSheet({
   visible,
+  onAdded,
   onClose,
 }: {
   visible: boolean;
+  onAdded: () => void;
   onClose: () => void;
 }) {
   const { t } = useTranslation();
@@ -97,6 +99,7 @@ export function AddPartSheet({
     });
     keep(undefined);
     setChecked(false);
+    onAdded();
     onClose();
   }
 

@@ -1,4 +1,4 @@
-import { isWork, searchFor, type ListItem } from '@cotiza/domain';
+import { isWork, type ListItem } from '@cotiza/domain';
 import {
   FlashList,
   type FlashListRef,
@@ -10,18 +10,20 @@ import { StyleSheet } from 'react-native';
 import { useDraft, useEditor } from '../../context/EditorContext';
 import { colors, space } from '../../theme';
 import { itemsOf } from '../../utils/drafts/draft';
-import { readDraft } from '../../utils/drafts/reading';
 import { AppText } from '../ui/AppText';
 import { ChoiceChip } from '../ui/ChoiceChip';
 import { Column, Row } from '../ui/Flex';
 import { Pinned } from '../ui/Pinned';
 import { SearchBox } from '../ui/SearchBox';
+import { AddPartSheet } from './AddPartSheet';
 import { EditorIntro } from './EditorIntro';
 import { FillBanner } from './FillBanner';
+import { PartsFoot } from './PartsFoot';
 import { PartsHead } from './PartsHead';
 import { PriceRow } from './PriceRow';
 import { RowDetailsSheet } from './RowDetailsSheet';
 import { TermsSection } from './TermsSection';
+import { useNarrowing } from './useNarrowing';
 
 const SEARCHABLE_FROM = 10;
 /** High on the screen, so that the row stays above any keyboard with the next one in sight. */
@@ -29,39 +31,14 @@ const REVEAL_POSITION = 0.25;
 
 const idOf = (item: ListItem) => item.id;
 
-/** The rows that a search and "unanswered only" leave. */
-function useNarrowing(items: ListItem[]) {
-  const { peek, request } = useEditor();
-  const [search, setSearch] = useState('');
-  // Fixed when switched on, so that a row does not vanish at its first digit.
-  const [wanted, setWanted] = useState<Set<string> | null>(null);
-  const shown = useMemo(() => {
-    const matches = searchFor(search);
-    return items.filter(
-      item =>
-        (wanted?.has(item.id) ?? true) && (search === '' || matches(item.name)),
-    );
-  }, [items, search, wanted]);
-
-  function toggleUnanswered() {
-    const { unanswered, misread } = readDraft(peek(), request);
-    setWanted(wanted ? null : new Set([...unanswered, ...misread]));
-  }
-
-  const showAll = useCallback(() => {
-    setSearch('');
-    setWanted(null);
-  }, []);
-
-  return {
-    shown,
-    search,
-    setSearch,
-    isUnansweredOnly: wanted !== null,
-    toggleUnanswered,
-    showAll,
-  };
-}
+/** `scrollToIndex` stops at the last row, short of the button under it. */
+const centreEndOfRows = (list: FlashListRef<ListItem>) =>
+  list.scrollToOffset({
+    offset:
+      list.getFirstItemOffset() +
+      list.getChildContainerDimensions().height -
+      list.getWindowSize().height / 2,
+  });
 
 export function EditorList() {
   const { t } = useTranslation();
@@ -102,6 +79,19 @@ export function EditorList() {
     };
     if (hiddenTarget.current) focus.focus(hiddenTarget.current);
   }, [focus, items, shown, showAll]);
+
+  const [isAdding, setAdding] = useState(false);
+  const startAdding = () => setAdding(true);
+  const hasNewRow = useRef(false);
+  function showNewRow() {
+    hasNewRow.current = true;
+    showAll();
+  }
+  useEffect(() => {
+    if (!hasNewRow.current) return;
+    hasNewRow.current = false;
+    if (list.current) centreEndOfRows(list.current);
+  }, [shown]);
 
   const openDetails = useCallback(
     (item: ListItem) =>
@@ -146,7 +136,7 @@ export function EditorList() {
         ListHeaderComponent={
           <Column style={sheet.header}>
             <EditorIntro />
-            {isWork(request.kind) && <PartsHead />}
+            {isWork(request.kind) && <PartsHead onAdd={startAdding} />}
             <FillBanner />
             {items.length > 0 && shown.length === 0 && (
               <AppText color="inkSoft">{t('editor.noRows')}</AppText>
@@ -155,9 +145,15 @@ export function EditorList() {
         }
         ListFooterComponent={
           <Column>
+            <PartsFoot onAdd={startAdding} />
             <TermsSection />
           </Column>
         }
+      />
+      <AddPartSheet
+        visible={isAdding}
+        onAdded={showNewRow}
+        onClose={() => setAdding(false)}
       />
       {details && (
         <RowDetailsSheet

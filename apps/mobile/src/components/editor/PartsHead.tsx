@@ -1,34 +1,26 @@
-import { LIMITS } from '@cotiza/domain';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { useDraft, useEditor } from '../../context/EditorContext';
 import { ActionButton } from '../ui/ActionButton';
 import { SectionHead } from '../ui/SectionHead';
-import { AddPartSheet } from './AddPartSheet';
 
-/** The head of the rows in a repair or a service, where the shop adds its own. */
-export function PartsHead() {
+/** The head of the rows in a repair or a service, where the shop adds the first of its own. */
+export function PartsHead({ onAdd }: { onAdd: () => void }) {
   const { t } = useTranslation();
   const { request } = useEditor();
-  const isFull = useDraft(
-    draft => draft.addedItems.length >= LIMITS.addedItems,
-  );
-  const [isAdding, setAdding] = useState(false);
+  const hasAdded = useDraft(draft => draft.addedItems.length > 0);
   return (
-    <>
-      <SectionHead
-        title={t(request.vehicle ? 'editor.parts' : 'editor.materials')}
-      >
+    <SectionHead
+      title={t(request.vehicle ? 'editor.parts' : 'editor.materials')}
+    >
+      {!hasAdded && (
         <ActionButton
           look="link"
           icon="plus"
           label={t('common.add')}
           spokenLabel={t('editor.addPart')}
-          disabled={isFull}
-          onPress={() => setAdding(true)}
+          onPress={onAdd}
         />
-      </SectionHead>
-      <AddPartSheet visible={isAdding} onClose={() => setAdding(false)} />
-    </>
+      )}
+    </SectionHead>
   );
 }
