@@ -255,3 +255,58 @@ test('the confirmation names the warranty, the days and a credited visit fee', a
   );
   await expect(app.sheet).toContainText('Trabajo de 1 día · Sin garantía');
 });
+
+test('an added part shows at once, with the button that adds the next', async ({
+  app,
+  job,
+  page,
+  post,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await app.open(`requests/${(await post({}, REPAIR)).id}/quote`);
+  for (let number = 1; number <= 11; number++) {
+    if (number === 11) await page.getByLabel('Buscar').fill('Bujía 2');
+    await job.addPart(`Bujía ${number}`, '1', '450');
+    await expect(app.price(`Bujía ${number}`)).toBeInViewport({ ratio: 1 });
+    await expect(app.button('Agregar pieza o material')).toBeInViewport();
+    if (number === 2) await app.inspect('part-added');
+  }
+});
+
+test("a painter's diagnosis speaks of the work, not of a repair", async ({
+  app,
+  job,
+  post,
+  server,
+  shop,
+}) => {
+  const request = await post(
+    {
+      kind: 'service',
+      specialty: 'painting',
+      title: 'Pintar la fachada',
+      description: 'Tiene humedad.',
+      vehicle: undefined,
+      siteVisit: true,
+    },
+    REPAIR,
+  );
+  const repairWords = app.text(/reparaci/i);
+  await app.openAs(shop, `requests/${request.id}/quote`);
+  await app.radio('Diagnóstico primero').click();
+  await app.price(LABOUR).fill('500');
+  await app.field('Costo de la visita').fill('300');
+  await app.checkbox('Se descuenta si hace el trabajo').click();
+  await app.inspect('service-editor');
+  await app.button('Revisar y enviar').click();
+  await expect(app.sheet).toContainText('Solo el diagnóstico');
+  await expect(repairWords).toHaveCount(0);
+  await app.inspect('service-confirmation');
+  await job.confirm('Enviar');
+
+  await app.card(request.title).click();
+  await server.accept(await quoteOn(shop, request));
+  await expect(app.text('para poder proponer el trabajo')).toBeVisible();
+  await expect(repairWords).toHaveCount(0);
+  await app.inspect('service-record');
+});

@@ -12,6 +12,11 @@ import { t } from 'i18next';
 export const joinFacts = (...facts: (string | false | null | undefined)[]) =>
   facts.filter(Boolean).join(' · ');
 
+/** Options for a text that has a `_service` form, since a painter does not repair. */
+export const wordedFor = ({ kind }: PostedRequest) => ({
+  context: kind === 'service' ? kind : undefined,
+});
+
 export const writeVehicle = ({ make, model, year }: Vehicle) =>
   `${make} ${model} ${year}`;
 

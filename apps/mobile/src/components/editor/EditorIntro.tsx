@@ -6,7 +6,7 @@ import { useDraft, useEditor } from '../../context/EditorContext';
 import { useFeedPlace } from '../../hooks/usePlace';
 import { useQuote } from '../../hooks/useQuotes';
 import { writeDay } from '../../utils/dates';
-import { joinFacts, writeDistance } from '../../utils/wording';
+import { joinFacts, wordedFor, writeDistance } from '../../utils/wording';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
 import { Column } from '../ui/Flex';
@@ -22,7 +22,7 @@ const BASES = ['firm', 'diagnosis'] as const;
 
 function BasisChoice() {
   const { t } = useTranslation();
-  const { edit } = useEditor();
+  const { edit, request } = useEditor();
   const basis = useDraft(draft => draft.basis);
   return (
     <>
@@ -34,7 +34,9 @@ function BasisChoice() {
         onChange={option => edit({ basis: option })}
       />
       <AppText variant="detail" color="inkFaint">
-        {t(`editor.${basis}Hint`)}
+        {basis === 'firm'
+          ? t('editor.firmHint')
+          : t('editor.diagnosisHint', wordedFor(request))}
       </AppText>
     </>
   );

@@ -16,7 +16,7 @@ import { writeDay, writeWindow } from '../../utils/dates';
 import { doubtsOf } from '../../utils/drafts/checks';
 import type { Draft } from '../../utils/drafts/draft';
 import { readDraft } from '../../utils/drafts/reading';
-import { joinFacts, writeNames } from '../../utils/wording';
+import { joinFacts, wordedFor, writeNames } from '../../utils/wording';
 import { AmountLine } from '../ui/AmountLine';
 import { AppText } from '../ui/AppText';
 import { Callout } from '../ui/Callout';
@@ -72,7 +72,8 @@ function Doubts({ draft }: Pick<Props, 'draft'>) {
 
 function Breakdown({ draft }: Pick<Props, 'draft'>) {
   const { t } = useTranslation();
-  const { items, input, totals } = readDraft(draft, useEditor().request);
+  const { request } = useEditor();
+  const { items, input, totals } = readDraft(draft, request);
   const pairs = pairLines(items, input.lines);
   const missing = pairs
     .filter(({ line }) => !line.inStock)
@@ -104,7 +105,7 @@ function Breakdown({ draft }: Pick<Props, 'draft'>) {
         />
       ) : null}
       {input.basis === 'diagnosis' && (
-        <Aside text={t('line.repairNotIncluded')} />
+        <Aside text={t('line.repairNotIncluded', wordedFor(request))} />
       )}
       {input.visit && (
         <AmountLine
@@ -119,7 +120,7 @@ function Breakdown({ draft }: Pick<Props, 'draft'>) {
             input.visit.windows.map(writeWindow).join('; '),
             input.visit.feeCredited &&
               Boolean(input.visitFeeDop) &&
-              t('visit.feeCredited'),
+              t('visit.feeCredited', wordedFor(request)),
           )}
         />
       )}

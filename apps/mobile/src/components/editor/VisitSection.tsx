@@ -16,6 +16,7 @@ import { useScheduledVisits } from '../../hooks/useQuotes';
 import { colors, radii, space, TOUCH_SIZE } from '../../theme';
 import { writeDay, writeHours, writeWindow } from '../../utils/dates';
 import { centavosOf, readFee } from '../../utils/drafts/reading';
+import { wordedFor } from '../../utils/wording';
 import { VisitTimeSheet } from '../overlays/VisitTimeSheet';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -187,7 +188,7 @@ export function VisitSection() {
         />
         {centavosOf(fee) > 0 && (
           <CheckRow
-            label={t('editor.feeCredited')}
+            label={t('editor.feeCredited', wordedFor(request))}
             checked={visit.feeCredited}
             onChange={feeCredited => change({ feeCredited })}
           />

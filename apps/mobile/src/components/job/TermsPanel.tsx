@@ -1,6 +1,7 @@
 import { isWork, type ProviderQuote } from '@cotiza/domain';
 import { useTranslation } from 'react-i18next';
 import { writeDay } from '../../utils/dates';
+import { wordedFor } from '../../utils/wording';
 import { AppText } from '../ui/AppText';
 import { Column, Row } from '../ui/Flex';
 import { Panel } from '../ui/Panel';
@@ -14,11 +15,9 @@ export function TermsPanel({ quote }: { quote: ProviderQuote }) {
     [
       t('editor.basis'),
       isWork(quote.request.kind) &&
-        t(
-          quote.basis === 'diagnosis'
-            ? 'line.repairNotIncluded'
-            : 'editor.firm',
-        ),
+        (quote.basis === 'diagnosis'
+          ? t('line.repairNotIncluded', wordedFor(quote.request))
+          : t('editor.firm')),
     ],
     [
       t('editor.ways'),

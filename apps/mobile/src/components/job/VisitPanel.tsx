@@ -9,7 +9,7 @@ import { StyleSheet, View } from 'react-native';
 import { writeWindow } from '../../utils/dates';
 import type { RemotePhoto } from '../../utils/jobs/forms';
 import { isOver, timeOf } from '../../utils/jobs/standing';
-import { joinFacts } from '../../utils/wording';
+import { joinFacts, wordedFor } from '../../utils/wording';
 import { PhotoStrip } from '../dashboard/PhotoStrip';
 import { ActionButton, type ButtonAction } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
@@ -67,7 +67,7 @@ export function VisitPanel({ quote, visit, photos, now, actions }: Props) {
             t(`visitTimes.${visit.place}`),
             visit.feeCredited &&
               Boolean(quote.visitFeeDop) &&
-              t('visit.feeCredited'),
+              t('visit.feeCredited', wordedFor(quote.request)),
           )}
         </AppText>
       </Column>

@@ -66,6 +66,10 @@ export const editor = {
     'El cliente verá «reparación no incluida». La reparación se propone después, como adicional.',
     'The customer will see “repair not included”. You propose the repair afterwards, as an extra.',
   ],
+  diagnosisHint_service: [
+    'El cliente verá «trabajo no incluido». El trabajo se propone después, como adicional.',
+    'The customer will see “work not included”. You propose the work afterwards, as an extra.',
+  ],
   useEarlier: [
     'Partir de una cotización anterior',
     'Start from an earlier quote',
@@ -88,6 +92,10 @@ export const editor = {
   feeCredited: [
     'Se descuenta si hace la reparación',
     'Counts toward the repair',
+  ],
+  feeCredited_service: [
+    'Se descuenta si hace el trabajo',
+    'Counts toward the work',
   ],
   addWindow: ['Horario', 'Time'],
   addWindowSpoken: ['Agregar un horario', 'Add a time'],

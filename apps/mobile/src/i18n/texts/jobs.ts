@@ -98,6 +98,10 @@ export const visit = {
     'Su costo se descuenta de la reparación',
     'Its fee counts toward the repair',
   ],
+  feeCredited_service: [
+    'Su costo se descuenta del trabajo',
+    'Its fee counts toward the work',
+  ],
   agreeByPhone: [
     'Llama al cliente y acuerden el horario.',
     'Call the customer and agree on a time.',
@@ -156,6 +160,10 @@ export const extras = {
     'Anota los hallazgos de la visita para poder proponer la reparación.',
     "Record the visit's findings before you propose the repair.",
   ],
+  visitFirst_service: [
+    'Anota los hallazgos de la visita para poder proponer el trabajo.',
+    "Record the visit's findings before you propose the work.",
+  ],
   expires: ['Vence: {{moment}}', 'Expires: {{moment}}'],
   withdraw: ['Retirar adicional', 'Withdraw extra'],
   withdrawTitle: ['¿Retirar el adicional?', 'Withdraw the extra?'],
@@ -209,6 +217,10 @@ export const photoTray = {
   ],
   remove: ['Quitar la foto {{number}}', 'Remove photo {{number}}'],
   reload: ['Cargar otra vez la foto {{number}}', 'Load photo {{number}} again'],
+  darkCamera: [
+    'Si la cámara se veía negra, permite que Cotiza la use en los ajustes del teléfono.',
+    "If the camera was black, let Cotiza use it in the phone's settings.",
+  ],
   unavailable: [
     'No pudimos abrir la cámara o las fotos. Revisa el permiso en los ajustes del teléfono.',
     "We could not open the camera or the photos. Check the permission in the phone's settings.",
@@ -232,6 +244,10 @@ export const record = {
   diagnosis: [
     'Diagnóstico (reparación no incluida)',
     'Diagnosis (repair not included)',
+  ],
+  diagnosis_service: [
+    'Diagnóstico (trabajo no incluido)',
+    'Diagnosis (work not included)',
   ],
   approved: ['Aprobado', 'Approved'],
   pending: ['Por aprobar, fuera del total', 'Pending, not in the total'],

@@ -151,6 +151,7 @@ export const line = {
   visit: ['Visita', 'Visit'],
   diagnosis: ['Diagnóstico', 'Diagnosis'],
   repairNotIncluded: ['Reparación no incluida', 'Repair not included'],
+  repairNotIncluded_service: ['Solo el diagnóstico', 'Diagnosis only'],
 } as const satisfies Texts;
 
 export const alerts = {

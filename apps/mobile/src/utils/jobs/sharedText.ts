@@ -11,7 +11,7 @@ import {
 } from '@cotiza/domain';
 import { t } from 'i18next';
 import { writeDay } from '../dates';
-import { joinFacts, writeQuantity, writeVehicle } from '../wording';
+import { joinFacts, wordedFor, writeQuantity, writeVehicle } from '../wording';
 import {
   billOf,
   writeRate,
@@ -122,7 +122,9 @@ export function writeJobRecord(
     ),
     visit?.findings && headed(t('visit.findings'), [visit.findings]),
     headed(
-      t(quote.basis === 'diagnosis' ? 'record.diagnosis' : 'quote.title'),
+      quote.basis === 'diagnosis'
+        ? t('record.diagnosis', wordedFor(quote.request))
+        : t('quote.title'),
       writeBill(billOf(quote)),
     ),
     ...extras

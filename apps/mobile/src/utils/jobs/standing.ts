@@ -16,6 +16,7 @@ import {
 } from '@cotiza/domain';
 import { t } from 'i18next';
 import { writeDay, writeWindow } from '../dates';
+import { wordedFor } from '../wording';
 
 export const QUOTE_TAB_NAMES = Object.keys(QUOTE_TABS) as QuoteTab[];
 
@@ -48,7 +49,8 @@ export const needsPicking = (quote: ProviderQuote) =>
   !isWork(quote.request.kind) && tabOf(quote.status) === 'accepted';
 
 export function whyNoExtraYet(quote: ProviderQuote) {
-  if (awaitsDiagnosis(quote)) return t('extras.visitFirst');
+  if (awaitsDiagnosis(quote))
+    return t('extras.visitFirst', wordedFor(quote.request));
   if (pendingExtras(quote).length >= LIMITS.pendingExtras)
     return t('failure.too_many_extras');
   return undefined;
