@@ -5,7 +5,7 @@ import { launchCamera } from 'react-native-image-picker';
 import { linesFor } from '../../server/test/support/client';
 import { ReportSheet } from '../src/components/job/ReportSheet';
 import { holdPhoto, keepPhotosNamedIn } from '../src/services/photoFile';
-import { gone, open, post, server, tap } from './support/phone';
+import { gone, onIos, open, post, see, server, tap } from './support/phone';
 
 function mockShrunkPhoto() {
   const file = new File(Paths.cache, 'shrunk.jpg');
@@ -67,6 +67,16 @@ test('a sheet stays while the camera is over it, even if its job is cancelled', 
   leaveCamera({ didCancel: true });
   await tap('Cerrar');
   await gone('Tomar foto');
+});
+
+onIos('a camera closed with no photo points to its permission', async () => {
+  launchCamera.mockResolvedValueOnce({ didCancel: true });
+  await photographForReport();
+  await see(/Si la cámara se veía negra/);
+
+  await tap('Tomar foto');
+  await screen.findByLabelText('Quitar la foto 1');
+  await gone(/Si la cámara se veía negra/);
 });
 
 test('a photo that no form holds is deleted', () => {

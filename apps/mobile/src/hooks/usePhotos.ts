@@ -1,4 +1,5 @@
 import { useMutation, useQueries } from '@tanstack/react-query';
+import { Platform } from 'react-native';
 import { relocated } from '../services/photoFile';
 import { pickPhotos } from '../services/photoPicker';
 import { readPrivatePhoto } from '../services/photos';
@@ -28,6 +29,10 @@ export function usePhotoTray(noteKey: string, most: number): PhotoTray {
     add: adding.mutate,
     remove: id => keep(photos.filter(photo => photo.id !== id)),
     isAdding: adding.isPending,
+    mayLackCamera:
+      Platform.OS === 'ios' &&
+      adding.variables === 'camera' &&
+      adding.data?.didCancel === true,
     error: adding.error,
   };
 }

@@ -39,10 +39,13 @@ export async function pickPhotos(
   most: number,
   onPhoto: (photo: HeldPhoto) => void,
 ) {
-  const { assets = [], errorCode } =
-    source === 'camera'
-      ? await launchCamera({ mediaType: 'photo' })
-      : await launchImageLibrary({ mediaType: 'photo', selectionLimit: most });
+  const {
+    assets = [],
+    errorCode,
+    didCancel = false,
+  } = source === 'camera'
+    ? await launchCamera({ mediaType: 'photo' })
+    : await launchImageLibrary({ mediaType: 'photo', selectionLimit: most });
   if (errorCode) throw new Error(errorCode);
   for (const asset of assets.slice(0, most)) {
     onPhoto(
@@ -51,4 +54,5 @@ export async function pickPhotos(
       }),
     );
   }
+  return { didCancel };
 }

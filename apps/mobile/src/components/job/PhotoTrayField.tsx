@@ -5,6 +5,7 @@ import { describeFailure, failedWith } from '../../utils/failures';
 import { PHOTO_SOURCES, type PhotoTray } from '../../utils/jobs/forms';
 import { ActionButton } from '../ui/ActionButton';
 import { AppText } from '../ui/AppText';
+import { Callout } from '../ui/Callout';
 import { FieldError } from '../ui/FieldError';
 import { Column, Row } from '../ui/Flex';
 import { Glyph } from '../ui/Glyph';
@@ -59,6 +60,9 @@ export function PhotoTrayField({
             />
           ))}
         </Row>
+      )}
+      {tray.mayLackCamera && (
+        <Callout isAnnounced text={t('photoTray.darkCamera')} />
       )}
       {error ? (
         <FieldError

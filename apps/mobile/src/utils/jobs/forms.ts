@@ -19,6 +19,8 @@ export interface PhotoTray {
   add: (source: PhotoSource) => void;
   remove: (id: string) => void;
   isAdding: boolean;
+  /** iOS opens a refused camera all the same, and the picker reports only that it was closed. */
+  mayLackCamera: boolean;
   error: unknown;
 }
 
