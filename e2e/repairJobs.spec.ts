@@ -1,5 +1,6 @@
 import sharp from 'sharp';
 import { REPAIR } from '../apps/server/test/support/client';
+import { customerPage } from './support/customerPage';
 import { expect, test } from './support/fixtures';
 import { cameraPhoto, quoteOn, windowIn, winJob } from './support/jobs';
 
@@ -275,6 +276,7 @@ test('an added part shows at once, with the button that adds the next', async ({
 
 test("a painter's diagnosis speaks of the work, not of a repair", async ({
   app,
+  context,
   job,
   post,
   server,
@@ -305,7 +307,13 @@ test("a painter's diagnosis speaks of the work, not of a repair", async ({
   await job.confirm('Enviar');
 
   await app.card(request.title).click();
-  await server.accept(await quoteOn(shop, request));
+  const customer = customerPage(await context.newPage(), server);
+  await customer.open(request);
+  await customer.button('Aceptar').click();
+  await expect(customer.dialog).toContainText('trabajo no incluido');
+  await expect(customer.quotes).not.toContainText(/reparaci/i);
+  await customer.button('Confirmar', customer.dialog).click();
+
   await expect(app.text('para poder proponer el trabajo')).toBeVisible();
   await expect(repairWords).toHaveCount(0);
   await app.inspect('service-record');
