@@ -3,6 +3,8 @@ import sharp from 'sharp';
 import { linesFor } from '../../apps/server/test/support/client';
 import { dayOf, daysAfter, instantOn } from '../../packages/domain/src/days';
 
+export const LABOUR = 'mano de obra';
+
 /** A two-hour window, in Dominican time. */
 export function windowIn(days, hour) {
   const day = daysAfter(dayOf(new Date()), days);
